@@ -1,0 +1,3 @@
+export * from './membership-functions';
+export * from './payroll-functions';
+export * from './tracking-functions';
