@@ -13,6 +13,8 @@ export interface AttendanceDay {
   teamName: string | null;
   /** While `isInProgress`, the status so far. */
   status: AttendanceStatus | 'holiday' | 'leave';
+  /** The status from recorded time alone, also on a holiday or leave. */
+  recordedStatus: AttendanceStatus;
   isInProgress: boolean;
   /** The holiday's name or the leave's note. */
   note: string | null;

@@ -24,6 +24,8 @@ export interface DayRow extends EmployeeColumns {
   clockOut: string | null;
   status: AttendanceStatus;
   isInProgress: boolean;
+  /** Screens show this instead of `status`. The CSV has only `status`. */
+  timeOff: 'holiday' | 'leave' | null;
   distanceKm: number;
   flags: DayFlag[];
 }

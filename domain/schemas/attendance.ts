@@ -87,6 +87,10 @@ export const attendanceSchema = z.object({
   inputs: attendanceInputsSchema,
   /** Inputs that arrived while the day was approved. Reopening applies them. */
   deferredInputs: attendanceInputsSchema.nullable(),
+  /** What had been tracked when the person erased their history. Later points add to it. */
+  erasure: z
+    .object({ erasedBefore: z.number(), tracked: trackedDaySchema })
+    .nullable(),
   /** The flags that an admin has seen and accepted. */
   reviewedFlags: z.array(dayFlagSchema),
   /** True while `flags` has one that is not in `reviewedFlags`. */

@@ -1,0 +1,30 @@
+import type { AttendanceDay } from './attendance-day';
+
+export interface AttendanceTotals {
+  dayCounts: Record<AttendanceDay['status'], number>;
+  workedMs: number;
+  distanceKm: number;
+}
+
+/** A shift in progress with nothing recorded is not yet an absence. */
+export function isAwaitingClockIn(
+  day: Pick<AttendanceDay, 'status' | 'isInProgress'>,
+): boolean {
+  return day.isInProgress && day.status === 'absent';
+}
+
+export function sumAttendanceDays(
+  days: readonly AttendanceDay[],
+): AttendanceTotals {
+  const totals: AttendanceTotals = {
+    dayCounts: { present: 0, partial: 0, absent: 0, holiday: 0, leave: 0 },
+    workedMs: 0,
+    distanceKm: 0,
+  };
+  for (const day of days) {
+    totals.dayCounts[day.status] += isAwaitingClockIn(day) ? 0 : 1;
+    totals.workedMs += day.workedMs;
+    totals.distanceKm += day.distanceKm;
+  }
+  return totals;
+}

@@ -1,0 +1,150 @@
+import type {
+  Attendance,
+  AttendanceFigures,
+  AttendanceInputs,
+  AttendanceStatus,
+  DayFlag,
+  DayValues,
+  Interval,
+} from '../schemas/attendance';
+import { HOUR_MS } from '../time/durations';
+import { measureDifferenceMs } from './intervals';
+
+/** A manual clock-out later than this after the shift counts as forgotten. */
+const MAX_CLOCK_OUT_DELAY_MS = HOUR_MS;
+
+type ManualEntry = AttendanceInputs['manualEntries'][number];
+
+export type CurrentFigures = AttendanceFigures & { needsReview: boolean };
+
+/**
+ * What a day's inputs mean for pay. Without `now`, the shift counts as finished,
+ * so the stored figures need no update when it ends.
+ */
+export function deriveFigures(
+  inputs: AttendanceInputs,
+  now = Infinity,
+): AttendanceFigures {
+  const { shift, tracked, manualEntries, breaks, correction } = inputs;
+  const values = applyCorrection(deriveMeasuredValues(inputs, now), correction);
+  const { clockIn, clockOut } = values;
+  const workedMs =
+    clockIn === null || clockOut === null
+      ? 0
+      : measureDifferenceMs([{ start: clockIn, end: clockOut }], breaks);
+  const hasCorrectedTime =
+    (correction?.clockIn ?? correction?.clockOut ?? null) !== null;
+  const coveredMs = hasCorrectedTime
+    ? workedMs
+    : measureDifferenceMs(
+        [...(tracked?.intervals ?? []), ...listManualIntervals(inputs, now)],
+        breaks,
+      );
+  return {
+    clockIn,
+    clockOut,
+    source: tracked && manualEntries.length === 0 ? tracked.source : 'manual',
+    status: clockIn === null ? 'absent' : getWorkedStatus(coveredMs, shift),
+    distanceKm: values.distanceKm ?? 0,
+    coveredMs,
+    workedMs,
+    flags: listFlags(inputs, now),
+  };
+}
+
+/** The clock times and distance from tracking and manual entries, without corrections. */
+export function deriveMeasuredValues(
+  inputs: AttendanceInputs,
+  now = Infinity,
+): DayValues {
+  const { tracked } = inputs;
+  const intervals = [
+    ...(tracked ? [{ start: tracked.clockIn, end: tracked.clockOut }] : []),
+    ...listManualIntervals(inputs, now),
+  ];
+  if (intervals.length === 0) {
+    return { clockIn: null, clockOut: null, distanceKm: 0 };
+  }
+  return {
+    clockIn: Math.min(...intervals.map(({ start }) => start)),
+    clockOut: Math.max(...intervals.map(({ end }) => end)),
+    distanceKm: tracked?.distanceKm ?? 0,
+  };
+}
+
+/** Each figure of `correction` that is not null replaces that of `values`. */
+export function applyCorrection(
+  values: DayValues,
+  correction: DayValues | null,
+): DayValues {
+  return {
+    clockIn: correction?.clockIn ?? values.clockIn,
+    clockOut: correction?.clockOut ?? values.clockOut,
+    distanceKm: correction?.distanceKm ?? values.distanceKm,
+  };
+}
+
+/**
+ * The figures to show at `now`. While its shift runs, an open manual entry
+ * counts up to `now` and is not yet a forgotten clock-out.
+ */
+export function getCurrentFigures(
+  record: Attendance,
+  now: number,
+): CurrentFigures {
+  const { inputs, reviewedFlags } = record;
+  const isClockedIn =
+    now < inputs.shift.end &&
+    inputs.manualEntries.some(({ end }) => end === null);
+  if (!isClockedIn) {
+    return record;
+  }
+  const figures = deriveFigures(inputs, now);
+  return {
+    ...figures,
+    needsReview: hasUnreviewedFlag(figures.flags, reviewedFlags),
+  };
+}
+
+export function hasUnreviewedFlag(
+  flags: readonly DayFlag[],
+  reviewedFlags: readonly DayFlag[],
+): boolean {
+  return flags.some(flag => !reviewedFlags.includes(flag));
+}
+
+function getWorkedStatus(coveredMs: number, shift: Interval): AttendanceStatus {
+  return coveredMs * 2 >= shift.end - shift.start ? 'present' : 'partial';
+}
+
+/** The entry's clock-out, or null when it has none that counts. */
+function getClockOut({ end }: ManualEntry, shift: Interval): number | null {
+  return end !== null && end <= shift.end + MAX_CLOCK_OUT_DELAY_MS ? end : null;
+}
+
+function listManualIntervals(
+  { manualEntries, shift }: AttendanceInputs,
+  now: number,
+): Interval[] {
+  return manualEntries.map(entry => ({
+    start: entry.start,
+    end: Math.max(
+      entry.start,
+      getClockOut(entry, shift) ?? Math.min(now, shift.end),
+    ),
+  }));
+}
+
+function listFlags(
+  { shift, tracked, manualEntries, correction }: AttendanceInputs,
+  now: number,
+): DayFlag[] {
+  const trackedFlags = tracked?.flags ?? [];
+  const isClockOutMissing =
+    now >= shift.end &&
+    (correction?.clockOut ?? null) === null &&
+    manualEntries.some(entry => getClockOut(entry, shift) === null);
+  return isClockOutMissing
+    ? [...trackedFlags, 'missingClockOut']
+    : trackedFlags;
+}
