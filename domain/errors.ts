@@ -25,7 +25,7 @@ export const ERROR_MESSAGES = {
   passwordConfirmationRequired: 'Please enter your password again to confirm.',
   accountDeactivated: 'This account has been deactivated. Ask your admin.',
   accountIncomplete:
-    'This account isn’t part of an organisation yet. Join again with your invite code.',
+    'This account isn’t part of an organisation. Join one with an invite code.',
   emailInUse: 'An account with this email already exists.',
   emailInvalid: 'Enter an email address like name@example.com.',
   passwordRequired: 'Enter your password.',
@@ -47,6 +47,7 @@ export const ERROR_MESSAGES = {
   memberNotFound: 'This person isn’t in your organisation.',
   memberLimitReached: `An organisation can have at most ${LIMITS.membersPerOrganisation} members.`,
   memberDeactivated: 'Reactivate this person first.',
+  memberIsAdmin: 'Admins don’t belong to a team.',
   memberDeleted: 'This person has deleted their account.',
   memberStillActive: 'Current members download their own data, in Privacy.',
   lastAdmin: 'You are the only admin. Make someone else an admin first.',
@@ -72,11 +73,14 @@ export const ERROR_MESSAGES = {
   currencyInvalid: 'Enter a three-letter currency code, like GBP.',
   workDaysRequired: 'Choose at least one work day.',
   timeInvalid: 'Enter a time like 09:00.',
+  outsideShift: 'You can do this during your work hours.',
   consentOutdated: 'The terms have just changed. Please read them again.',
 
   dateInvalid: 'Choose a valid date.',
   rangeReversed: 'The end date can’t be before the start date.',
   rangeTooLong: `Choose at most ${LIMITS.rangeDays} days.`,
+  reportMixesCurrencies:
+    'These dates were approved in different currencies. Run one Timesheet for each period.',
   reportTooLarge: `A report can have at most ${LIMITS.reportRows} rows. Choose fewer days or one team.`,
 
   correctionEmpty: 'Change the clock-in, the clock-out or the distance.',

@@ -30,3 +30,12 @@ export function createObservable<Value>(
     },
   };
 }
+
+/** Runs `listener` with the current value, and then on every change. */
+export function observeValue<Value>(
+  observable: Observable<Value>,
+  listener: (value: Value) => void,
+): Unsubscribe {
+  listener(observable.getValue());
+  return observable.subscribe(listener);
+}

@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import {
   HttpsError,
   onCall,
@@ -16,7 +17,8 @@ import {
   toDomainError,
   type ErrorReason,
 } from '../../../domain/errors';
-import type { User } from '../../../domain/schemas/user';
+import type { Role, User } from '../../../domain/schemas/user';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/time/durations';
 import { getCollection } from './collections';
 import { getServer, type Server } from './server';
 
@@ -36,11 +38,20 @@ type PublicHandler<Name extends CallableName> = (
   functionsRequest: FunctionsRequest,
 ) => Promise<HandlerResult<Name>>;
 
+interface MemberOptions extends CallableOptions {
+  requiredRole?: Role;
+  /** For what cannot be undone: the password was entered within `RECENT_SIGN_IN_MS`. */
+  requiresRecentSignIn?: boolean;
+}
+
+const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;
+
 const ERROR_CODES: Partial<Record<ErrorReason, FunctionsErrorCode>> = {
   signInRequired: 'unauthenticated',
   forbidden: 'permission-denied',
   accountDeactivated: 'permission-denied',
   tooManyAttempts: 'resource-exhausted',
+  unexpected: 'internal',
 };
 
 /** For callers without an account. */
@@ -58,27 +69,30 @@ export function createPublicCallable<Name extends CallableName>(
 export function createMemberCallable<Name extends CallableName>(
   name: Name,
   handler: MemberHandler<Name>,
-  options: CallableOptions = {},
+  { requiredRole, requiresRecentSignIn, ...options }: MemberOptions = {},
 ) {
   return createCallable(options, async request => {
     const server = getServer();
     const caller = await readCaller(server, request);
-    return handler(server, caller, parseRequest(name, request.data));
+    if (requiredRole !== undefined && caller.role !== requiredRole) {
+      throw new DomainError('forbidden');
+    }
+    const parsedRequest = parseRequest(name, request.data);
+    if (requiresRecentSignIn) {
+      assertRecentSignIn(server, request);
+    }
+    return handler(server, caller, parsedRequest);
   });
 }
 
 export function createAdminCallable<Name extends CallableName>(
   name: Name,
   handler: MemberHandler<Name>,
-  options: CallableOptions = {},
+  options: MemberOptions = {},
 ) {
-  return createCallable(options, async request => {
-    const server = getServer();
-    const caller = await readCaller(server, request);
-    if (caller.role !== 'admin') {
-      throw new DomainError('forbidden');
-    }
-    return handler(server, caller, parseRequest(name, request.data));
+  return createMemberCallable(name, handler, {
+    ...options,
+    requiredRole: 'admin',
   });
 }
 
@@ -90,7 +104,11 @@ function createCallable(
     try {
       return (await handleRequest(request)) ?? null;
     } catch (error) {
-      throw error instanceof DomainError ? toHttpsError(error) : error;
+      if (error instanceof DomainError) {
+        throw toHttpsError(error);
+      }
+      logger.error('Callable function failed', error);
+      throw toHttpsError(new DomainError('unexpected'));
     }
   });
 }
@@ -129,4 +147,14 @@ async function readCaller(
     throw new DomainError('accountDeactivated');
   }
   return caller;
+}
+
+function assertRecentSignIn(
+  { getTime }: Server,
+  { auth }: FunctionsRequest<unknown>,
+): void {
+  const signInTime = (auth?.token.auth_time ?? 0) * SECOND_MS;
+  if (getTime() - signInTime > RECENT_SIGN_IN_MS) {
+    throw new DomainError('passwordConfirmationRequired');
+  }
 }

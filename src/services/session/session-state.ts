@@ -21,3 +21,10 @@ export type SessionState =
   /** `failure` says why, when the person did not sign out themselves. */
   | { status: 'signedOut'; failure: Failure | null }
   | { status: 'signedIn'; profile: Profile };
+
+/** Changes whenever the data that the session may read changes. Null when signed out. */
+export function getAccessKey(state: SessionState): string | null {
+  return state.status === 'signedIn'
+    ? `${state.profile.user.id}:${state.profile.user.role}`
+    : null;
+}

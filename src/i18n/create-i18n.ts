@@ -1,0 +1,26 @@
+import { createInstance, type i18n } from 'i18next';
+import { LANGUAGES, type Language } from '../../domain/schemas/primitives';
+import { english } from './locales/english';
+import { spanish } from './locales/spanish';
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    fallbackLng: 'en',
+    resources: { en: english, es: spanish },
+    defaultNS: 'common',
+    initAsync: false,
+    // React escapes what it renders, and notifications are plain text.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}
+
+/** The first supported language among BCP 47 `languageTags`, or else English. */
+export function chooseLanguage(languageTags: string[]): Language {
+  const supportedLanguages = languageTags.flatMap(tag =>
+    LANGUAGES.filter(language => language === tag.split('-')[0]),
+  );
+  return supportedLanguages[0] ?? 'en';
+}

@@ -1,0 +1,90 @@
+import type {
+  CallableRequest,
+  Credentials,
+} from '../../../domain/api/requests';
+import type { Language } from '../../../domain/schemas/primitives';
+import { callFunction } from '../../services/firebase/call-function';
+import {
+  confirmPassword,
+  requestPasswordReset,
+} from '../../services/session/account-actions';
+import { baseApi, defineOperation } from '../base-api';
+
+export const {
+  useSignInMutation,
+  useCreateOrganisationMutation,
+  useJoinWithInviteMutation,
+  useRequestPasswordResetMutation,
+  useDeleteAccountMutation,
+  useDeleteOrganisationMutation,
+} = baseApi.injectEndpoints({
+  endpoints: build => ({
+    signIn: build.mutation(
+      defineOperation(async ({ session }, credentials: Credentials) => {
+        await session.signIn(credentials);
+        return null;
+      }),
+    ),
+    createOrganisation: build.mutation(
+      defineOperation(
+        async (
+          { firebase, session },
+          request: CallableRequest<'createOrganisation'>,
+        ) => {
+          await callFunction(firebase, 'createOrganisation', request);
+          await session.signIn(request);
+          return null;
+        },
+      ),
+    ),
+    joinWithInvite: build.mutation(
+      defineOperation(
+        async (
+          { firebase, session },
+          request: CallableRequest<'joinWithInvite'>,
+        ) => {
+          await callFunction(firebase, 'joinWithInvite', request);
+          await session.signIn(request);
+          return null;
+        },
+      ),
+    ),
+    requestPasswordReset: build.mutation(
+      defineOperation(
+        async (
+          { firebase },
+          { email, language }: { email: string; language: Language },
+        ) => {
+          await requestPasswordReset(firebase, email, language);
+          return null;
+        },
+      ),
+    ),
+    deleteAccount: build.mutation(
+      defineOperation(
+        async ({ firebase, session }, { password }: { password: string }) => {
+          await confirmPassword(firebase, password);
+          await callFunction(firebase, 'deleteAccount', {});
+          await session.signOut();
+          return null;
+        },
+      ),
+    ),
+    deleteOrganisation: build.mutation(
+      defineOperation(
+        async (
+          { firebase, session },
+          {
+            password,
+            ...request
+          }: CallableRequest<'deleteOrganisation'> & { password: string },
+        ) => {
+          await confirmPassword(firebase, password);
+          await callFunction(firebase, 'deleteOrganisation', request);
+          await session.signOut();
+          return null;
+        },
+      ),
+    ),
+  }),
+});

@@ -1,0 +1,133 @@
+import {
+  doc,
+  collection,
+  onSnapshot,
+  query,
+  type QueryConstraint,
+} from 'firebase/firestore';
+import { DomainError } from '../../../domain/errors';
+import {
+  getCollectionSchema,
+  type CollectionName,
+  type DocumentOf,
+} from '../../../domain/schemas/collections';
+import type { CrashReporter } from '../device/device';
+import type { Unsubscribe } from '../observable';
+import type { FirebaseClient } from './firebase-client';
+
+/**
+ * Data that a listener keeps current. It emits only what the server has
+ * confirmed, so an empty cache while offline never reads as "no data".
+ */
+export type LiveSource<Value> = (
+  onValue: (value: Value) => void,
+  onError: (error: unknown) => void,
+) => Unsubscribe;
+
+export interface ListenerDependencies {
+  firebase: FirebaseClient;
+  crashReporter: CrashReporter;
+}
+
+const FIRST_VALUE_TIMEOUT_MS = 20_000;
+
+// Without this, a snapshot that only changes `fromCache` is not delivered.
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+/** A malformed document is reported and left out, so that it cannot blank a screen. */
+function parseDocument<Name extends CollectionName>(
+  crashReporter: CrashReporter,
+  name: Name,
+  data: unknown,
+): DocumentOf<Name> | undefined {
+  const result = getCollectionSchema(name).safeParse(data);
+  if (!result.success) {
+    crashReporter.recordError(result.error, `parse ${name} document`);
+  }
+  return result.data;
+}
+
+export function createQuerySource<Name extends CollectionName>(
+  { firebase, crashReporter }: ListenerDependencies,
+  name: Name,
+  constraints: QueryConstraint[],
+): LiveSource<DocumentOf<Name>[]> {
+  return (onValue, onError) => {
+    // Only changed documents are parsed again.
+    const documentsById = new Map<string, DocumentOf<Name> | undefined>();
+    return onSnapshot(
+      query(collection(firebase.firestore, name), ...constraints),
+      LISTEN_OPTIONS,
+      snapshot => {
+        for (const { type, doc: changed } of snapshot.docChanges()) {
+          if (type === 'removed') {
+            documentsById.delete(changed.id);
+          } else {
+            documentsById.set(
+              changed.id,
+              parseDocument(crashReporter, name, changed.data()),
+            );
+          }
+        }
+        if (!snapshot.metadata.fromCache) {
+          onValue(
+            snapshot.docs
+              .map(({ id }) => documentsById.get(id))
+              .filter(document => document !== undefined),
+          );
+        }
+      },
+      onError,
+    );
+  };
+}
+
+/** Emits null when the document does not exist. */
+export function createDocumentSource<Name extends CollectionName>(
+  { firebase, crashReporter }: ListenerDependencies,
+  name: Name,
+  id: string,
+): LiveSource<DocumentOf<Name> | null> {
+  return (onValue, onError) =>
+    onSnapshot(
+      doc(firebase.firestore, name, id),
+      LISTEN_OPTIONS,
+      snapshot => {
+        if (snapshot.metadata.fromCache) {
+          return;
+        }
+        const document = snapshot.exists()
+          ? parseDocument(crashReporter, name, snapshot.data())
+          : null;
+        if (document !== undefined) {
+          onValue(document);
+        }
+      },
+      onError,
+    );
+}
+
+export function mapSource<Input, Output>(
+  source: LiveSource<Input>,
+  transform: (value: Input) => Output,
+): LiveSource<Output> {
+  return (onValue, onError) =>
+    source(value => onValue(transform(value)), onError);
+}
+
+export function readFirstValue<Value>(
+  source: LiveSource<Value>,
+): Promise<Value> {
+  let unsubscribe: Unsubscribe;
+  let timer: ReturnType<typeof setTimeout>;
+  return new Promise<Value>((resolve, reject) => {
+    unsubscribe = source(resolve, reject);
+    timer = setTimeout(
+      () => reject(new DomainError('unreachable')),
+      FIRST_VALUE_TIMEOUT_MS,
+    );
+  }).finally(() => {
+    clearTimeout(timer);
+    unsubscribe();
+  });
+}
