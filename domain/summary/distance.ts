@@ -1,0 +1,32 @@
+import { getDistanceM } from '../geo/coordinate';
+import type { TrackedDay } from '../schemas/attendance';
+import { MINUTE_MS, SECOND_MS } from '../time/durations';
+import type { Session } from './sessions';
+import { isAccurateForDistance, listConsecutivePairs } from './track-point';
+
+const MAX_SPEED_MPS = 55;
+const SIGNAL_GAP_MS = 15 * MINUTE_MS;
+const METRES_PER_KM = 1_000;
+
+export type DayDistance = Pick<TrackedDay, 'distanceKm' | 'gapDistanceKm'>;
+
+/** Sums accurate, plausible pairs of points. No pair joins two sessions. */
+export function measureDistance(sessions: readonly Session[]): DayDistance {
+  const pairs = sessions.flatMap(session =>
+    listConsecutivePairs(session.filter(isAccurateForDistance)),
+  );
+  let totalM = 0;
+  let gapM = 0;
+  for (const [from, to] of pairs) {
+    const distanceM = getDistanceM(from, to);
+    const durationMs = to.ts - from.ts;
+    if (distanceM / (durationMs / SECOND_MS) <= MAX_SPEED_MPS) {
+      totalM += distanceM;
+      gapM += durationMs > SIGNAL_GAP_MS ? distanceM : 0;
+    }
+  }
+  return {
+    distanceKm: totalM / METRES_PER_KM,
+    gapDistanceKm: gapM / METRES_PER_KM,
+  };
+}
