@@ -1,0 +1,88 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADII, SIZES, THEMES } from '../../themes/tokens';
+import { useTheme } from '../../themes/use-theme';
+import { Typography } from '../text/Typography';
+import { IconCircle } from './IconCircle';
+import { MOTION_APPEARANCES, type MotionStatus } from './motion-status';
+
+interface AvatarProps {
+  name: string;
+  status?: MotionStatus;
+  size?: number;
+  /** Adds the status symbol, which overhangs the lower right corner by 4 pt. */
+  hasStatusIcon?: boolean;
+  /** Uses a white face in both themes. */
+  isOnMap?: boolean;
+}
+
+function getInitials(name: string): string {
+  const initials = name
+    .split(' ')
+    .map(([firstCharacter = '']) => firstCharacter);
+  return initials
+    .filter((_, index) => index === 0 || index === initials.length - 1)
+    .join('')
+    .toUpperCase();
+}
+
+export function Avatar({
+  name,
+  status,
+  size = SIZES.touchTarget,
+  hasStatusIcon = true,
+  isOnMap = false,
+}: AvatarProps): JSX.Element {
+  const { colors, tones } = useTheme();
+  const appearance = status && MOTION_APPEARANCES[status];
+  const faceColors = isOnMap
+    ? {
+        fill: THEMES.light.colors.background,
+        text: THEMES.light.colors.textPrimary,
+      }
+    : { fill: colors.surfaceRaised, text: colors.textPrimary };
+  const borderColor = appearance ? tones[appearance.tone].fill : colors.border;
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <View
+        style={[
+          styles.ring,
+          { borderColor, backgroundColor: colors.background },
+        ]}
+      >
+        <View style={[styles.face, { backgroundColor: faceColors.fill }]}>
+          <Typography
+            variant={size > SIZES.control ? 'title' : 'secondary'}
+            weight="bold"
+            allowFontScaling={false}
+            style={{ color: faceColors.text }}
+          >
+            {getInitials(name)}
+          </Typography>
+        </View>
+      </View>
+      {appearance && hasStatusIcon && (
+        <View style={[styles.status, { backgroundColor: colors.background }]}>
+          <IconCircle {...appearance} isSolid isIconFilled size={16} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { flex: 1, padding: 2, borderWidth: 2, borderRadius: RADII.pill },
+  face: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
+  status: {
+    position: 'absolute',
+    right: -4,
+    bottom: -4,
+    padding: 2,
+    borderRadius: RADII.pill,
+  },
+});

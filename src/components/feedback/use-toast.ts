@@ -1,0 +1,17 @@
+import { createContext, useContext } from 'react';
+
+export interface ToastControls {
+  showToast: (message: string, tone?: 'accent' | 'warning' | 'danger') => void;
+  /** `error` is an `ErrorReason`, a `Failure` or a thrown value. */
+  showError: (error: unknown) => void;
+}
+
+export const ToastContext = createContext<ToastControls | null>(null);
+
+export function useToast(): ToastControls {
+  const controls = useContext(ToastContext);
+  if (controls === null) {
+    throw new Error('useToast requires a ToastProvider');
+  }
+  return controls;
+}

@@ -1,0 +1,150 @@
+import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type JSX, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADII, SPACING, type Tone } from '../../themes/tokens';
+import { useTheme } from '../../themes/use-theme';
+import { IconCircle } from '../badges/IconCircle';
+import { IconButton } from '../buttons/IconButton';
+import { Column, Row } from '../layout/Stack';
+import { TextBlock } from '../text/TextBlock';
+
+const ENTRY_OFFSET = 48;
+const ENTRY_DURATION_MS = 180;
+
+interface SheetPanelProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+  onClose: () => void;
+  /** Gives the sheet its full height and leaves scrolling to a list in `children`. */
+  hasList?: boolean;
+  /** Stays visible below the content and above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+function SheetPanel({
+  title,
+  subtitle,
+  icon,
+  tone,
+  onClose,
+  hasList = false,
+  footer,
+  children,
+}: SheetPanelProps): JSX.Element {
+  const { t } = useTranslation('common');
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const translateY = useSharedValue(ENTRY_OFFSET);
+
+  useEffect(() => {
+    translateY.set(withTiming(0, { duration: ENTRY_DURATION_MS }));
+  }, [translateY]);
+
+  return (
+    <Animated.View
+      style={[
+        styles.panel,
+        hasList && styles.fill,
+        {
+          backgroundColor: colors.sheet,
+          marginTop: top + SPACING.xl,
+          paddingBottom: bottom + SPACING.lg,
+          transform: [{ translateY }],
+        },
+      ]}
+    >
+      <Row style={styles.gutters}>
+        {icon && <IconCircle icon={icon} tone={tone} />}
+        <TextBlock
+          isHeading
+          variant="title"
+          title={title}
+          subtitle={subtitle}
+        />
+        <IconButton
+          icon={X}
+          label={t('close')}
+          variant="filled"
+          onPress={onClose}
+        />
+      </Row>
+      {hasList ? (
+        <Column style={[styles.gutters, styles.fill]}>{children}</Column>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+        >
+          <Column gap="lg" style={styles.gutters}>
+            {children}
+          </Column>
+        </ScrollView>
+      )}
+      {footer !== undefined && <Column style={styles.gutters}>{footer}</Column>}
+    </Animated.View>
+  );
+}
+
+interface ModalSheetProps extends SheetPanelProps {
+  isVisible: boolean;
+}
+
+/** iOS presents one sibling modal at a time, so a sheet that opens from this one goes in `children`. */
+export function ModalSheet({
+  isVisible,
+  ...panelProps
+}: ModalSheetProps): JSX.Element | null {
+  const { colors } = useTheme();
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={panelProps.title}
+      onRequestClose={panelProps.onClose}
+    >
+      <View style={[styles.fill, { backgroundColor: colors.scrim }]}>
+        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={panelProps.onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <SheetPanel {...panelProps} />
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  container: { flex: 1, justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    gap: SPACING.lg,
+    paddingTop: SPACING.lg + SPACING.xs,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  gutters: { paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { JSX } from 'react';
+import { StyleSheet } from 'react-native';
+import { Touchable } from '../components/buttons/Touchable';
+import { Typography } from '../components/text/Typography';
+import { SPACING } from '../themes/tokens';
+import { useTheme } from '../themes/use-theme';
+
+export const TAB_ITEM_HEIGHT = 56;
+
+interface TabItemProps extends BottomTabBarProps {
+  route: BottomTabBarProps['state']['routes'][number];
+}
+
+export function TabItem({
+  route,
+  state,
+  descriptors,
+  navigation,
+}: TabItemProps): JSX.Element {
+  const { colors } = useTheme();
+  const { title = route.name, tabBarIcon } =
+    descriptors[route.key]?.options ?? {};
+  const isFocused = state.routes[state.index]?.key === route.key;
+  const color = isFocused ? 'accentText' : 'textSecondary';
+
+  function selectTab(): void {
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    if (!isFocused && !event.defaultPrevented) {
+      navigation.navigate(route.name, route.params);
+    }
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isFocused}
+      aria-label={title}
+      onPress={selectTab}
+      style={styles.item}
+    >
+      {tabBarIcon?.({ focused: isFocused, color: colors[color], size: 22 })}
+      <Typography
+        variant="caption"
+        weight={isFocused ? 'bold' : 'medium'}
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {title}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 44,
+    height: TAB_ITEM_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingTop: SPACING.xs,
+  },
+});
