@@ -1,0 +1,52 @@
+import type { Query } from 'firebase-admin/firestore';
+import { DomainError } from '../../../domain/errors';
+import { LIMITS } from '../../../domain/limits';
+import type { User } from '../../../domain/schemas/user';
+import type { OrganisationScope } from '../platform/organisation-data';
+import type { TransactionScope } from '../platform/organisation-transaction';
+import { readDocuments } from '../platform/read-documents';
+import { queryMembers } from './member-documents';
+
+function queryActiveMembers(scope: OrganisationScope): Query<User> {
+  return queryMembers(scope).where('active', '==', true);
+}
+
+/** Counts outside any transaction, so that joins to one organisation do not block each other. */
+export async function assertMemberCapacity(
+  scope: OrganisationScope,
+): Promise<void> {
+  const snapshot = await queryActiveMembers(scope).count().get();
+  if (snapshot.data().count >= LIMITS.membersPerOrganisation) {
+    throw new DomainError('memberLimitReached');
+  }
+}
+
+/** The transaction locks the other admin, so two admins cannot remove each other at once. */
+export async function assertNotLastAdmin(
+  scope: TransactionScope,
+  member: User,
+): Promise<void> {
+  if (member.role !== 'admin' || !member.active) {
+    return;
+  }
+  const admins = await readDocuments(
+    scope,
+    queryActiveMembers(scope).where('role', '==', 'admin').limit(2),
+  );
+  if (admins.every(admin => admin.id === member.id)) {
+    throw new DomainError('lastAdmin');
+  }
+}
+
+export function assertNotDeleted(member: User): void {
+  if (member.deletedAt !== null) {
+    throw new DomainError('memberDeleted');
+  }
+}
+
+export function assertActive(member: User): void {
+  assertNotDeleted(member);
+  if (!member.active) {
+    throw new DomainError('memberDeactivated');
+  }
+}
