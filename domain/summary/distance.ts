@@ -1,17 +1,21 @@
 import { getDistanceM } from '../geo/coordinate';
+import type { RoutePoint } from '../route/recorded-route';
 import type { TrackedDay } from '../schemas/attendance';
 import { MINUTE_MS, SECOND_MS } from '../time/durations';
-import type { Session } from './sessions';
 import { isAccurateForDistance, listConsecutivePairs } from './track-point';
 
+/** A pair of points further apart in time than this spans a signal gap. */
+export const SIGNAL_GAP_MS = 15 * MINUTE_MS;
+
 const MAX_SPEED_MPS = 55;
-const SIGNAL_GAP_MS = 15 * MINUTE_MS;
 const METRES_PER_KM = 1_000;
 
 export type DayDistance = Pick<TrackedDay, 'distanceKm' | 'gapDistanceKm'>;
 
 /** Sums accurate, plausible pairs of points. No pair joins two sessions. */
-export function measureDistance(sessions: readonly Session[]): DayDistance {
+export function measureDistance(
+  sessions: readonly (readonly RoutePoint[])[],
+): DayDistance {
   const pairs = sessions.flatMap(session =>
     listConsecutivePairs(session.filter(isAccurateForDistance)),
   );

@@ -1,0 +1,88 @@
+import type { CallableRequest } from '../../../domain/api/requests';
+import type { CallableResponse } from '../../../domain/api/responses';
+import { DomainError } from '../../../domain/errors';
+import type { RecordedRoute } from '../../../domain/route/recorded-route';
+import type { User } from '../../../domain/schemas/user';
+import {
+  listSessions,
+  toRecordedRoute,
+} from '../../../domain/summary/summarize-day';
+import { filterByShifts } from '../ingestion/day-shifts';
+import {
+  getDailyRouteReference,
+  hasErasedPoints,
+} from '../ingestion/location-collections';
+import { getCollection } from '../platform/collections';
+import { readOwnDocument } from '../platform/organisation-data';
+import type { Server } from '../platform/server';
+
+/** The route's owner, when `caller` is that person or an admin of their organisation. */
+async function readOwner(
+  { firestore }: Server,
+  caller: User,
+  userId: string,
+): Promise<User> {
+  if (userId === caller.id) {
+    return caller;
+  }
+  if (caller.role !== 'admin') {
+    throw new DomainError('forbidden');
+  }
+  const reference = getCollection(firestore, 'User').doc(userId);
+  const scope = { firestore, orgId: caller.orgId };
+  return readOwnDocument(scope, reference, 'forbidden');
+}
+
+async function readRoute(
+  { firestore }: Server,
+  owner: User,
+  workDate: string,
+): Promise<RecordedRoute | null> {
+  const reference = getDailyRouteReference(firestore, {
+    userId: owner.id,
+    workDate,
+  });
+  const route = (await reference.get()).data();
+  if (route === undefined || hasErasedPoints(route, owner.erasedBefore)) {
+    return null;
+  }
+  const sessions = listSessions(filterByShifts(route.points, route.shifts));
+  return sessions.length === 0
+    ? null
+    : toRecordedRoute(workDate, {
+        sessions,
+        stops: route.stops,
+        tracked: route,
+      });
+}
+
+async function recordRouteView(
+  { firestore, getTime }: Server,
+  viewer: User,
+  { userId, date }: CallableRequest<'getDailyRoute'>,
+): Promise<void> {
+  const reference = getCollection(firestore, 'RouteView').doc();
+  await reference.set({
+    id: reference.id,
+    orgId: viewer.orgId,
+    userId,
+    viewerId: viewer.id,
+    viewerName: viewer.name,
+    date,
+    viewedAt: getTime(),
+  });
+}
+
+/** Another person's route is returned only once the RouteView for it is stored. */
+export async function getDailyRoute(
+  server: Server,
+  caller: User,
+  request: CallableRequest<'getDailyRoute'>,
+): Promise<CallableResponse<'getDailyRoute'>> {
+  const owner = await readOwner(server, caller, request.userId);
+  const route = await readRoute(server, owner, request.date);
+  if (route !== null && owner.id !== caller.id) {
+    await recordRouteView(server, caller, request);
+  }
+  return { route };
+}
