@@ -1,0 +1,94 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
+import { View } from 'react-native';
+import type { MapCanvasProps } from '../../../src/components/maps/map-views';
+import { useObservable } from '../use-observable';
+import { getViewport, type Camera } from './camera';
+import { CameraContext } from './camera-context';
+import { createCameraController } from './camera-controller';
+import { TownLayer } from './TownLayer';
+import { useMapGestures } from './use-map-gestures';
+
+const TOWN_BOUNDS = { south: 52.6, west: -1.465, north: 52.65, east: -1.395 };
+
+const SURFACE_STYLE: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  overflow: 'clip',
+  borderRadius: 'inherit',
+  isolation: 'isolate',
+  userSelect: 'none',
+};
+
+export function StandInMapCanvas({
+  ref,
+  initialBounds,
+  padding,
+  isInteractive = true,
+  accessibilityLabel,
+  onPress,
+  onViewportChange,
+  style,
+  children,
+}: MapCanvasProps): ReactElement {
+  const [controller] = useState(() =>
+    createCameraController(initialBounds ?? TOWN_BOUNDS, padding),
+  );
+  const camera = useObservable(controller.camera);
+  const idleCamera = useObservable(controller.idleCamera);
+  const gestures = useMapGestures(controller, onPress);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      fitBounds: (bounds, { isAnimated }) =>
+        controller.fitBounds({ bounds, padding }, isAnimated),
+    }),
+    [controller, padding],
+  );
+
+  const reportViewport = useEffectEvent((restingCamera: Camera) =>
+    onViewportChange?.(getViewport(restingCamera)),
+  );
+  useEffect(() => {
+    if (idleCamera !== null) {
+      reportViewport(idleCamera);
+    }
+  }, [idleCamera]);
+
+  return (
+    <View
+      style={style}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen in the background has no size.
+        if (layout.width > 0 && layout.height > 0) {
+          controller.setSize(layout);
+        }
+      }}
+    >
+      <div
+        role="group"
+        aria-label={accessibilityLabel}
+        data-testid="map"
+        style={{
+          ...SURFACE_STYLE,
+          touchAction: isInteractive ? 'none' : 'auto',
+        }}
+        {...(isInteractive ? gestures : { onClick: gestures.onClick })}
+      >
+        {camera !== null && (
+          <CameraContext value={camera}>
+            <TownLayer />
+            {children}
+          </CameraContext>
+        )}
+      </div>
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import type { StandInOptions } from '../../stand-ins/stand-in-device';
+
+/** The stand-in options that survive JSON, which is how the page's address carries them. */
+export type PhoneOptions = Omit<StandInOptions, 'storage' | 'waitForIdle'>;
+
+export function toPhoneQuery(options: PhoneOptions): string {
+  return `?options=${encodeURIComponent(JSON.stringify(options))}`;
+}
+
+export function readPhoneOptions(): PhoneOptions {
+  const json = new URLSearchParams(window.location.search).get('options');
+  return JSON.parse(json ?? '{}') as PhoneOptions;
+}
