@@ -26,8 +26,13 @@ export function deriveFigures(
   now = Infinity,
 ): AttendanceFigures {
   const { shift, tracked, manualEntries, breaks, correction } = inputs;
+  const coverage = [
+    ...(tracked?.intervals ?? []),
+    ...listManualIntervals(inputs, now),
+  ];
   const values = applyCorrection(deriveMeasuredValues(inputs, now), correction);
-  const { clockIn, clockOut } = values;
+  const { clockOut } = values;
+  const clockIn = correction?.clockIn ?? getUsableClockIn(values, coverage);
   const workedMs =
     clockIn === null || clockOut === null
       ? 0
@@ -36,10 +41,7 @@ export function deriveFigures(
     (correction?.clockIn ?? correction?.clockOut ?? null) !== null;
   const coveredMs = hasCorrectedTime
     ? workedMs
-    : measureDifferenceMs(
-        [...(tracked?.intervals ?? []), ...listManualIntervals(inputs, now)],
-        breaks,
-      );
+    : measureDifferenceMs(coverage, breaks);
   return {
     clockIn,
     clockOut,
@@ -111,6 +113,16 @@ export function hasUnreviewedFlag(
   reviewedFlags: readonly DayFlag[],
 ): boolean {
   return flags.some(flag => !reviewedFlags.includes(flag));
+}
+
+/** A later upload can move a geofence clock-in past a corrected clock-out. The first recorded time then applies. */
+function getUsableClockIn(
+  { clockIn, clockOut }: DayValues,
+  coverage: readonly Interval[],
+): number | null {
+  return clockIn !== null && clockOut !== null && clockIn > clockOut
+    ? Math.min(clockOut, ...coverage.map(({ start }) => start))
+    : clockIn;
 }
 
 function getWorkedStatus(coveredMs: number, shift: Interval): AttendanceStatus {
