@@ -18,35 +18,52 @@ interface Row {
 const DELIMITERS = [',', ';', '\t'];
 const REQUIRED_COLUMNS = ['ts', 'lat', 'lng', 'accuracyM'] as const;
 
-/** No value of a trace is written with a thousands separator, so a comma is a decimal comma. */
-const numberSchema = z
-  .string()
-  .overwrite(text => text.replace(',', '.').replace('−', '-'))
-  .regex(/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i, 'expected a number')
-  .transform(Number);
+type DecimalSeparator = '.' | ',';
 
-const fixSchema = z.object({
-  ts: z
+/** The other separator is refused, since `1,200` and `1.200` could each be a thousand times off. */
+function createNumberSchema(separator: DecimalSeparator) {
+  return z
     .string()
-    .overwrite(text => text.replace(' ', 'T'))
-    .pipe(
-      z.iso.datetime({
-        offset: true,
-        error:
-          'expected an ISO 8601 time with its offset, such as 2025-03-03T09:00:00Z',
-      }),
+    .overwrite(text => text.replace('−', '-'))
+    .regex(
+      new RegExp(`^[+-]?\\d*[${separator}]?\\d+(e[+-]?\\d+)?$`, 'i'),
+      `expected a number such as 1200${separator}5`,
     )
-    .transform(Date.parse),
-  lat: numberSchema.refine(lat => Math.abs(lat) <= 90, 'expected -90 to 90'),
-  lng: numberSchema.refine(lng => Math.abs(lng) <= 180, 'expected -180 to 180'),
-  accuracyM: numberSchema.refine(metres => metres >= 0, 'expected 0 or more'),
-  // Phones report an unknown speed as -1.
-  speedMps: z.preprocess(
-    text => (/^(|n\/?a|null|nan|none|-)$/i.test(String(text)) ? '-1' : text),
-    numberSchema.transform(speed => (speed < 0 ? null : speed)),
-  ),
-  sessionId: z.string().transform(text => text || null),
-});
+    .transform(text => Number(text.replace(separator, '.')));
+}
+
+const timestampSchema = z
+  .string()
+  .overwrite(text =>
+    text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error:
+        'expected an ISO 8601 time with its offset, such as 2025-03-03T09:00:00Z',
+    }),
+  )
+  .transform(Date.parse);
+
+function createFixSchema(separator: DecimalSeparator) {
+  const numberSchema = createNumberSchema(separator);
+  return z.object({
+    ts: timestampSchema,
+    lat: numberSchema.refine(lat => Math.abs(lat) <= 90, 'expected -90 to 90'),
+    lng: numberSchema.refine(
+      lng => Math.abs(lng) <= 180,
+      'expected -180 to 180',
+    ),
+    accuracyM: numberSchema.refine(metres => metres >= 0, 'expected 0 or more'),
+    // Phones report an unknown speed as -1.
+    speedMps: z.preprocess(
+      text => (/^(|n\/?a|null|nan|none|-)$/i.test(String(text)) ? '-1' : text),
+      numberSchema.transform(speed => (speed < 0 ? null : speed)),
+    ),
+    sessionId: z.string().transform(text => text || null),
+  });
+}
 
 /** `Accuracy M` and `accuracy_m` both name the column `accuracyM`. */
 function normalizeColumnName(name: string): string {
@@ -88,7 +105,11 @@ function findTable(csvText: string): { header: Row; rows: Row[] } {
   );
 }
 
-function parseFix({ record, info }: Row, columnNames: string[]): TraceFix {
+function parseFix(
+  { record, info }: Row,
+  columnNames: string[],
+  fixSchema: ReturnType<typeof createFixSchema>,
+): TraceFix {
   if (record.slice(columnNames.length).some(cell => cell.trim() !== '')) {
     throw new Error(
       `Line ${info.lines} has ${record.length} cells, but the header has ${columnNames.length}`,
@@ -117,5 +138,8 @@ function parseFix({ record, info }: Row, columnNames: string[]): TraceFix {
 export function readTrace(csvText: string): TraceFix[] {
   const { header, rows } = findTable(csvText);
   const columnNames = header.record.map(normalizeColumnName);
-  return rows.map(row => parseFix(row, columnNames));
+  const latIndex = columnNames.indexOf('lat');
+  const hasDecimalComma = rows[0]?.record[latIndex]?.includes(',');
+  const fixSchema = createFixSchema(hasDecimalComma ? ',' : '.');
+  return rows.map(row => parseFix(row, columnNames, fixSchema));
 }
