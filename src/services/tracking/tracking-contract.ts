@@ -6,6 +6,7 @@ import type { Shift } from '../../../domain/time/shift';
 import type { BatteryReading } from '../device/device';
 import type { PermissionReport } from '../device/permission-gateway';
 import type { Observable } from '../observable';
+import type { RejectionReason } from '../sync/rejection';
 
 export type OffReason =
   | 'user'
@@ -36,8 +37,6 @@ export type TrackingBlocker =
   | 'locationServices'
   | 'notifications';
 
-export type RejectionReason = 'clockAhead' | 'forbidden';
-
 export const BREAK_DURATIONS_MIN = [15, 30, 60] as const;
 export type BreakDurationMin = (typeof BREAK_DURATIONS_MIN)[number];
 
@@ -45,8 +44,12 @@ export interface SyncSnapshot {
   pendingPointCount: number;
   /** Clock-ins, breaks, sessions and withdrawals that are not sent yet. */
   pendingRecordCount: number;
-  /** Points that the server refused. They stay until `retryRejected`. */
-  rejection: { pointCount: number; reason: RejectionReason } | null;
+  /** Points and records that the server refused. They stay until `retryRejected`. */
+  rejection: {
+    pointCount: number;
+    recordCount: number;
+    reason: RejectionReason;
+  } | null;
   isQueueFull: boolean;
 }
 
@@ -85,10 +88,11 @@ export interface TrackingSnapshot {
 export interface TrackingService extends Observable<TrackingSnapshot | null> {
   /** Checks every input again, and resolves when the resulting state is applied. */
   refresh: () => Promise<void>;
+  /** With a blocker or a full queue, the toggle stays off. */
   setToggle: (isOn: boolean) => Promise<void>;
   giveConsent: () => Promise<void>;
   withdrawConsent: () => Promise<void>;
-  /** Works during a shift, without consent or permissions. */
+  /** Works during a shift, without consent or permissions. Otherwise it rejects with `outsideShift`. */
   clockIn: () => Promise<void>;
   clockOut: () => Promise<void>;
   startBreak: (durationMin: BreakDurationMin) => Promise<void>;

@@ -1,0 +1,133 @@
+// What each upload sends, and what follows from the server's answer.
+import { isTooFarAhead } from '../../../domain/sampling/point-conditions';
+import type { Outbox, OutboxRecord } from './outbox';
+import type { StoredPoint } from './point-log';
+import type { PointBatch, PointQueue } from './point-queue';
+import { isDenial, type RejectionReason } from './rejection';
+import type { RequestRunner } from './request-runner';
+import type { StatusReport, SyncGateway } from './sync-gateway';
+import type { UploadWork } from './upload-loop';
+
+interface UploaderDependencies {
+  queue: PointQueue;
+  outbox: Outbox;
+  gateway: SyncGateway;
+  requests: RequestRunner;
+  buildStatus: () => Omit<StatusReport, 'workDate'>;
+  /** The rules' conditions for a point, as far as the phone knows them. */
+  isPointAllowed: (point: StoredPoint) => boolean;
+  /** Reads the profile and these consents again, and removes the points that they exclude. */
+  reloadRestrictions: (consentIds: string[]) => Promise<void>;
+  onProgress: () => void;
+}
+
+export function createUploader({
+  queue,
+  outbox,
+  gateway,
+  requests,
+  buildStatus,
+  isPointAllowed,
+  reloadRestrictions,
+  onProgress,
+}: UploaderDependencies): Omit<UploadWork, 'getIntervalMs'> {
+  const hasUrgentWork = () =>
+    outbox.getPendingCount() > 0 || outbox.isStatusPending();
+
+  /** Resolves to false when the rules deny the write. Rejects on any other failure. */
+  async function tryWrite(write: () => Promise<void>): Promise<boolean> {
+    try {
+      await requests.run(write);
+      return true;
+    } catch (error) {
+      if (isDenial(error)) {
+        return false;
+      }
+      throw error;
+    }
+  }
+
+  /**
+   * Rejects when the user is signed out or deactivated. The data is not at
+   * fault then, and stays pending.
+   */
+  async function reviewDenial(
+    phoneTime: number,
+    consentIds: (string | null | undefined)[],
+  ): Promise<RejectionReason> {
+    await reloadRestrictions(
+      [...new Set(consentIds)].filter(id => typeof id === 'string'),
+    );
+    const serverTime = await requests.run(gateway.readServerTime);
+    return isTooFarAhead(phoneTime, serverTime) ? 'clockAhead' : 'forbidden';
+  }
+
+  async function sendRecord(record: OutboxRecord): Promise<void> {
+    if (await tryWrite(() => gateway.writeRecord(record))) {
+      outbox.markSent(record);
+    } else if (record.collection === 'Consent') {
+      // An active user's withdrawal is denied only when an earlier one is stored.
+      await reloadRestrictions([record.document.id]);
+      outbox.markSent(record);
+    } else {
+      const { startedAt, endedAt } = record.document;
+      outbox.markRejected(record, await reviewDenial(endedAt ?? startedAt, []));
+    }
+  }
+
+  /** With a null `batch`, DeviceStatus goes alone. */
+  async function sendBatch(batch: PointBatch | null): Promise<void> {
+    const statusRevision = outbox.getStatusRevision();
+    const firstPoint = batch?.points[0];
+    const status = { ...buildStatus(), workDate: firstPoint?.workDate ?? null };
+    const { orgId, userId } = status;
+    const points = (batch?.points ?? []).map(point => ({
+      ...point,
+      orgId,
+      userId,
+    }));
+
+    if (await tryWrite(() => gateway.writeBatch(points, status))) {
+      outbox.markStatusSent(statusRevision);
+      if (batch !== null) {
+        queue.markSynced(batch);
+      }
+      return;
+    }
+    const reason = await reviewDenial(
+      Math.max(status.sentAt, ...points.map(point => point.ts)),
+      [firstPoint?.consentId, status.consentId],
+    );
+    if (batch === null) {
+      outbox.markStatusSent(statusRevision);
+    } else {
+      // When the review removed points, this does nothing and the rest stay pending.
+      queue.markRejected(batch, reason);
+    }
+  }
+
+  async function sendNextRequest(): Promise<boolean> {
+    const record = outbox.readNext();
+    if (record !== undefined) {
+      await sendRecord(record);
+      return true;
+    }
+    // A point that the rules will deny must not take valid points with it.
+    const batch = queue.readBatch(
+      point => `${point.sessionId} ${isPointAllowed(point)}`,
+    );
+    await sendBatch(batch);
+    const isBatchOutdated =
+      batch !== null && batch.removalCount !== queue.getRemovalCount();
+    return batch?.hasBacklog === true || isBatchOutdated || hasUrgentWork();
+  }
+
+  return {
+    hasWork: () => hasUrgentWork() || queue.getPendingCount() > 0,
+    async sendNext() {
+      const shouldContinue = await sendNextRequest();
+      onProgress();
+      return shouldContinue;
+    },
+  };
+}
