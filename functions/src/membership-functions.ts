@@ -1,6 +1,7 @@
 // Accounts, invites, teams, members, settings and privacy.
 import type { CallableRequest } from 'firebase-functions/https';
 import { defineSecret, defineString } from 'firebase-functions/params';
+import { onSchedule } from 'firebase-functions/scheduler';
 import {
   limitFailedJoins,
   limitNewOrganisations,
@@ -14,8 +15,15 @@ import { createSmtpSender } from './mail/mail-sender';
 import * as activation from './members/activation';
 import { moveEmployee as handleMoveEmployee } from './members/move-employee';
 import { setMemberRole as handleSetMemberRole } from './members/set-member-role';
-import { createAdminCallable, createPublicCallable } from './platform/callable';
-import type { Server } from './platform/server';
+import {
+  createAdminCallable,
+  createMemberCallable,
+  createPublicCallable,
+} from './platform/callable';
+import { getServer, type Server } from './platform/server';
+import * as deletion from './privacy/deletion-requests';
+import { ERASURE_TIMEOUT_SEC, resumeErasureJobs } from './privacy/erasure-jobs';
+import { exportPersonalData as handleExportPersonalData } from './privacy/export-personal-data';
 import * as settings from './settings/update-settings';
 import { deleteTeam as handleDeleteTeam } from './teams/delete-team';
 import * as teamNaming from './teams/name-teams';
@@ -105,4 +113,29 @@ export const updateSettings = createAdminCallable(
 export const requestReconsent = createAdminCallable(
   'requestReconsent',
   settings.requestReconsent,
+);
+
+export const exportPersonalData = createMemberCallable(
+  'exportPersonalData',
+  handleExportPersonalData,
+  { memory: '1GiB' },
+);
+export const deleteLocationHistory = createMemberCallable(
+  'deleteLocationHistory',
+  deletion.deleteLocationHistory,
+  { timeoutSeconds: ERASURE_TIMEOUT_SEC },
+);
+export const deleteAccount = createMemberCallable(
+  'deleteAccount',
+  deletion.deleteAccount,
+  { timeoutSeconds: ERASURE_TIMEOUT_SEC, requiresRecentSignIn: true },
+);
+export const deleteOrganisation = createAdminCallable(
+  'deleteOrganisation',
+  deletion.deleteOrganisation,
+  { timeoutSeconds: ERASURE_TIMEOUT_SEC, requiresRecentSignIn: true },
+);
+export const resumeErasures = onSchedule(
+  { schedule: 'every 15 minutes', timeoutSeconds: ERASURE_TIMEOUT_SEC },
+  () => resumeErasureJobs(getServer()),
 );
