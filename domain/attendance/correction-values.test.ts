@@ -1,4 +1,4 @@
-import { MONDAY, parseTime } from '../../dev/fixtures/attendance-builders';
+import { MONDAY, parseTime } from '../../dev/fixtures/point-builders';
 import { DomainError } from '../errors';
 import { HOUR_MS } from '../time/durations';
 import { buildShift } from '../time/shift';
@@ -8,12 +8,12 @@ const NO_VALUES = { clockIn: null, clockOut: null, distanceKm: null };
 
 describe('resolveCorrection', () => {
   test.each([
-    ['09:00', '17:00', '07:30', '19:00', '02T07:30', '02T19:00'],
-    ['09:00', '17:00', '09:00', '00:30', '02T09:00', '03T00:30'],
-    ['22:00', '06:00', '21:45', '06:30', '02T21:45', '03T06:30'],
-    ['22:00', '06:00', '01:00', '05:00', '03T01:00', '03T05:00'],
-    ['00:00', '08:00', '23:50', '08:00', '01T23:50', '02T08:00'],
-    ['00:00', '00:00', '00:00', '00:00', '02T00:00', '03T00:00'],
+    ['09:00', '17:00', '07:30', '19:00', '03T07:30', '03T19:00'],
+    ['09:00', '17:00', '09:00', '00:30', '03T09:00', '04T00:30'],
+    ['22:00', '06:00', '21:45', '06:30', '03T21:45', '04T06:30'],
+    ['22:00', '06:00', '01:00', '05:00', '04T01:00', '04T05:00'],
+    ['00:00', '08:00', '23:50', '08:00', '02T23:50', '03T08:00'],
+    ['00:00', '00:00', '00:00', '00:00', '03T00:00', '04T00:00'],
   ])(
     'on a shift from %s to %s, %s to %s means March %s to %s',
     (workStart, workEnd, clockIn, clockOut, expectedIn, expectedOut) => {
@@ -26,8 +26,8 @@ describe('resolveCorrection', () => {
           'UTC',
         ),
       ).toEqual({
-        clockIn: Date.parse(`2026-03-${expectedIn}Z`),
-        clockOut: Date.parse(`2026-03-${expectedOut}Z`),
+        clockIn: Date.parse(`2025-03-${expectedIn}Z`),
+        clockOut: Date.parse(`2025-03-${expectedOut}Z`),
         distanceKm: null,
       });
     },
@@ -35,7 +35,7 @@ describe('resolveCorrection', () => {
 
   test('the night on which clocks go forward lasts seven hours', () => {
     const hours = { workStart: '22:00', workEnd: '06:00' };
-    const shift = buildShift('2026-03-28', hours, 'Europe/London');
+    const shift = buildShift('2025-03-29', hours, 'Europe/London');
 
     const { clockIn, clockOut } = resolveCorrection(
       { clockIn: '22:00', clockOut: '06:00', distanceKm: null },

@@ -4,10 +4,9 @@ import {
   buildInputs,
   buildInterval,
   buildTrackedDay,
-  MONDAY,
-  parseTime,
 } from '../../dev/fixtures/attendance-builders';
 import { buildUser } from '../../dev/fixtures/document-builders';
+import { MONDAY, parseTime } from '../../dev/fixtures/point-builders';
 import type { AttendanceInputs, Interval } from '../schemas/attendance';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
 import { deriveFigures, getCurrentFigures } from './derive-figures';

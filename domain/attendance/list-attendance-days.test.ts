@@ -1,14 +1,13 @@
 import {
   buildApprovedPeriod,
   buildAttendance,
-  MONDAY,
-  parseTime,
 } from '../../dev/fixtures/attendance-builders';
 import {
   buildOrganisation,
   buildSettings,
   buildUser,
 } from '../../dev/fixtures/document-builders';
+import { MONDAY, parseTime } from '../../dev/fixtures/point-builders';
 import { HOUR_MS } from '../time/durations';
 import { sumAttendanceDays } from './attendance-totals';
 import {
@@ -16,9 +15,9 @@ import {
   type AttendanceDaysInput,
 } from './list-attendance-days';
 
-const TUESDAY = '2026-03-03';
+const TUESDAY = '2025-03-04';
 const user = buildUser();
-const revision = { ...buildSettings(), effectiveDate: '2026-01-01' };
+const revision = { ...buildSettings(), effectiveDate: '2025-01-02' };
 const holidayOrganisation = buildOrganisation({
   holidays: [{ date: MONDAY, name: 'Founders Day' }],
 });
@@ -29,8 +28,8 @@ function listWeek(overrides: Partial<AttendanceDaysInput> = {}) {
     user,
     revisions: [revision],
     records: [],
-    range: { startDate: MONDAY, endDate: '2026-03-08' },
-    now: parseTime('12:00', '2026-04-01'),
+    range: { startDate: MONDAY, endDate: '2025-03-09' },
+    now: parseTime('12:00', '2025-04-02'),
     ...overrides,
   });
 }
@@ -86,32 +85,32 @@ test("today is the date in the organisation's time zone", () => {
   const organisation = buildOrganisation({ timeZone: 'Pacific/Auckland' });
 
   expect(listDaysOfMonth({ organisation, now: parseTime('21:00') })).toEqual([
-    2, 3,
+    3, 4,
   ]);
 });
 
 test('a change of work days leaves earlier dates as they were', () => {
-  const change = { ...revision, workDays: [6], effectiveDate: '2026-03-04' };
+  const change = { ...revision, workDays: [6], effectiveDate: '2025-03-05' };
 
-  expect(listDaysOfMonth({ revisions: [revision, change] })).toEqual([2, 3, 7]);
+  expect(listDaysOfMonth({ revisions: [revision, change] })).toEqual([3, 4, 8]);
 });
 
 test('only days of membership are listed, each with the team of that day', () => {
   const membershipPeriods = [
     { startDate: TUESDAY, endDate: TUESDAY, teamId: 'a', teamName: 'North' },
-    { startDate: '2026-03-06', endDate: null, teamId: 'b', teamName: 'South' },
+    { startDate: '2025-03-07', endDate: null, teamId: 'b', teamName: 'South' },
   ];
 
   expect(listWeek({ user: buildUser({ membershipPeriods }) })).toMatchObject([
     { date: TUESDAY, teamName: 'North' },
-    { date: '2026-03-06', teamName: 'South' },
+    { date: '2025-03-07', teamName: 'South' },
   ]);
 });
 
 test('a rest day with recorded time is listed', () => {
-  const records = [buildAttendance(user, '2026-03-07')];
+  const records = [buildAttendance(user, '2025-03-08')];
 
-  expect(listDaysOfMonth({ records })).toContain(7);
+  expect(listDaysOfMonth({ records })).toContain(8);
 });
 
 test('holidays and leave are apart from absences', () => {
@@ -163,7 +162,7 @@ test('a day in an approved period is marked, also without a record', () => {
 test('totals do not count a shift in progress as an absence', () => {
   const days = listWeek({
     records: [buildAttendance(user, MONDAY)],
-    now: parseTime('10:00', '2026-03-04'),
+    now: parseTime('10:00', '2025-03-05'),
   });
 
   expect(sumAttendanceDays(days)).toEqual({

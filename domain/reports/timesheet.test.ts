@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import {
   buildApprovedPeriod,
   buildAttendance,
-  MONDAY,
 } from '../../dev/fixtures/attendance-builders';
 import {
   ALL_HOURS,
@@ -10,6 +9,7 @@ import {
   buildSettings,
   buildUser,
 } from '../../dev/fixtures/document-builders';
+import { MONDAY } from '../../dev/fixtures/point-builders';
 import { listAttendanceDays } from '../attendance/list-attendance-days';
 import { DomainError } from '../errors';
 import type { ApprovedPeriod } from '../schemas/organisation';

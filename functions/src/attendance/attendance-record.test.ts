@@ -4,10 +4,9 @@ import {
   buildAttendance,
   buildInterval,
   buildTrackedDay,
-  MONDAY,
-  parseTime,
 } from '../../../dev/fixtures/attendance-builders';
 import { buildUser } from '../../../dev/fixtures/document-builders';
+import { MONDAY, parseTime } from '../../../dev/fixtures/point-builders';
 import type { Attendance } from '../../../domain/schemas/attendance';
 import { HOUR_MS } from '../../../domain/time/durations';
 import {
