@@ -10,3 +10,8 @@ export const PREVIEW_URL = `http://${LOCAL_HOST}:${PREVIEW_PORT}`;
 export const PHONE_URL = `${PREVIEW_URL}/phone.html`;
 export const WEB_PANEL_URL = `${PREVIEW_URL}/web-panel/`;
 export const INBOX_URL = `http://${LOCAL_HOST}:${INBOX_PORT}`;
+
+export const MAIL_CONFIG = {
+  url: `smtp://${LOCAL_HOST}:${SMTP_PORT}`,
+  from: 'Dayrounds <invites@dayrounds.example>',
+};

@@ -26,7 +26,7 @@ export function PhoneScreen({ phone }: { phone: PreviewPhone }): ReactElement {
       ) : (
         <App runtime={runtime} views={STAND_IN_VIEWS} />
       )}
-      <SystemBars device={phone.device} />
+      <SystemBars phone={phone} />
     </>
   );
 }

@@ -1,26 +1,24 @@
 import { BatteryMedium, Plane, Wifi } from 'lucide-react';
 import { useEffect, useState, type ReactElement } from 'react';
-import { SECOND_MS } from '../../../domain/time/durations';
-import type { Device } from '../../../src/services/device/device';
+import { toLocalTime } from '../../../domain/time/time-zone';
 import { useObservable } from '../use-observable';
+import type { PreviewPhone } from './preview-phone';
+
+const CLOCK_REFRESH_MS = 250;
 
 /** The status bar and home indicator, which show what a screen must stay clear of. */
-export function SystemBars({ device }: { device: Device }): ReactElement {
-  const isOnline = useObservable(device.connectivityMonitor);
-  const [time, setTime] = useState(device.scheduler.getTime);
+export function SystemBars({ phone }: { phone: PreviewPhone }): ReactElement {
+  const isOnline = useObservable(phone.device.connectivityMonitor);
+  const [clockText, setClockText] = useState(() => getClockText(phone));
 
   useEffect(() => {
     const timer = setInterval(
-      () => setTime(device.scheduler.getTime()),
-      SECOND_MS,
+      () => setClockText(getClockText(phone)),
+      CLOCK_REFRESH_MS,
     );
     return () => clearInterval(timer);
-  }, [device]);
+  }, [phone]);
 
-  const clockText = new Date(time).toLocaleTimeString('en-GB', {
-    timeStyle: 'short',
-    timeZone: device.localeReader.getTimeZone(),
-  });
   const NetworkIcon = isOnline ? Wifi : Plane;
 
   return (
@@ -32,4 +30,14 @@ export function SystemBars({ device }: { device: Device }): ReactElement {
       <div className="home-indicator" />
     </div>
   );
+}
+
+/** A signed-in person is taken to be in their organisation's time zone. */
+function getClockText({ device, runtime }: PreviewPhone): string {
+  const session = runtime.getValue()?.session.getValue();
+  const timeZone =
+    session?.status === 'signedIn'
+      ? session.profile.organisation.timeZone
+      : device.localeReader.getTimeZone();
+  return toLocalTime(device.scheduler.getTime(), timeZone);
 }

@@ -1,5 +1,8 @@
 import type { StandInOptions } from '../../stand-ins/stand-in-device';
 
+/** Dispatched on the parent window once `window.phone` exists. */
+export const PHONE_READY_EVENT = 'phoneready';
+
 /** The stand-in options that survive JSON, which is how the page's address carries them. */
 export type PhoneOptions = Omit<StandInOptions, 'storage' | 'waitForIdle'>;
 

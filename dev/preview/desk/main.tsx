@@ -1,0 +1,4 @@
+import { renderRoot } from '../render-root';
+import { Desk } from './Desk';
+
+renderRoot(<Desk />);
