@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-interface AsyncAction<Args extends unknown[]> {
+export interface AsyncAction<Args extends unknown[]> {
   /** Does nothing while an earlier call is pending. */
   run: (...args: Args) => void;
   isPending: boolean;

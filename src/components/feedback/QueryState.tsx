@@ -8,6 +8,7 @@ import { useErrorText } from '../../hooks/use-error-text';
 import { toFailure } from '../../services/firebase/failures';
 import { SPACING } from '../../themes/tokens';
 import { PillButton } from '../buttons/PillButton';
+import { isConnectionReason } from './connection-reason';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
@@ -36,7 +37,7 @@ const FAILURE_APPEARANCES = {
 
 function getFailureKind(error: unknown): keyof typeof FAILURE_APPEARANCES {
   const { reason } = toFailure(error);
-  if (reason === 'offline' || reason === 'unreachable') {
+  if (isConnectionReason(reason)) {
     return 'offline';
   }
   return reason === 'forbidden' ? 'forbidden' : 'error';

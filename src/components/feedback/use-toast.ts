@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { useAsyncAction, type AsyncAction } from '../buttons/use-async-action';
 
 export interface ToastControls {
   showToast: (message: string, tone?: 'accent' | 'warning' | 'danger') => void;
@@ -14,4 +15,11 @@ export function useToast(): ToastControls {
     throw new Error('useToast requires a ToastProvider');
   }
   return controls;
+}
+
+/** An asynchronous action that shows its failure as a toast. */
+export function useToastAction<Args extends unknown[]>(
+  action: (...args: Args) => Promise<unknown>,
+): AsyncAction<Args> {
+  return useAsyncAction(action, useToast().showError);
 }

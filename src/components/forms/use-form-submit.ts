@@ -7,7 +7,7 @@ import {
 import { toFailure } from '../../services/firebase/failures';
 import { useAsyncAction } from '../buttons/use-async-action';
 
-interface FormSubmit {
+export interface FormSubmit {
   submit: () => void;
   isSubmitting: boolean;
   /** The `ErrorReason` of a failure that belongs to no field. */

@@ -7,6 +7,8 @@ interface TimeFieldProps {
   label: string;
   /** `HH:mm` */
   value: string;
+  /** Shown instead of `value`, at which the picker still opens. */
+  placeholder?: string;
   onChange: (value: string) => void;
   /** An `ErrorReason`. */
   error?: string;
@@ -15,6 +17,7 @@ interface TimeFieldProps {
 export function TimeField({
   label,
   value,
+  placeholder,
   onChange,
   error,
 }: TimeFieldProps): JSX.Element {
@@ -25,7 +28,7 @@ export function TimeField({
     <>
       <SelectField
         label={label}
-        value={value}
+        value={placeholder ?? value}
         error={error}
         onPress={() => setIsOpen(true)}
       />

@@ -16,6 +16,7 @@ interface ConfirmSheetProps {
   cancelLabel?: string;
   icon?: LucideIcon;
   isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
   /** The sheet closes when this returns or resolves, and shows a rejection. */
   onConfirm: () => unknown;
   onClose: () => void;
@@ -27,6 +28,7 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
+  isConfirmDisabled = false,
   onConfirm,
   onClose,
   children,
@@ -64,6 +66,7 @@ export function ConfirmSheet({
             <PillButton
               variant={isDestructive ? 'danger' : 'primary'}
               label={confirmLabel}
+              isDisabled={isConfirmDisabled}
               isLoading={confirmation.isPending}
               onPress={confirmation.run}
             />
