@@ -2,9 +2,11 @@ import {
   copyWithStructuralSharing,
   createApi,
   fakeBaseQuery,
+  type EndpointBuilder,
+  type QueryDefinition,
 } from '@reduxjs/toolkit/query/react';
-import { isDraft, original } from '@reduxjs/toolkit';
 import type { CallableName, CallableRequest } from '../../domain/api/requests';
+import type { CallableResponse } from '../../domain/api/responses';
 import { DomainError, type Failure } from '../../domain/errors';
 import type { MemberScope } from '../services/data/member-scope';
 import type { ConnectivityMonitor } from '../services/device/device';
@@ -23,53 +25,49 @@ export interface Services extends ListenerDependencies {
   connectivityMonitor: ConnectivityMonitor;
 }
 
-interface EndpointApi {
-  extra: unknown;
-}
+const baseQuery = fakeBaseQuery<Failure>();
+
+type Builder = EndpointBuilder<typeof baseQuery, never, 'api'>;
+
+type Operation<Result, Argument> = (
+  services: Services,
+  argument: Argument,
+) => Promise<Result>;
 
 /** Endpoints are injected by the files in `endpoints/`. Every error is a `Failure`. */
 export const baseApi = createApi({
-  baseQuery: fakeBaseQuery<Failure>(),
+  baseQuery,
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });
 
-/** An endpoint that runs `operation` once per request. It needs a network. */
-export function defineOperation<Result, Argument = void>(
-  operation: (services: Services, argument: Argument) => Promise<Result>,
+export function defineMutation<Result, Argument>(
+  build: Builder,
+  operation: Operation<Result, Argument>,
 ) {
-  return {
-    async queryFn(
-      argument: Argument,
-      { extra }: EndpointApi,
-    ): Promise<{ data: Result } | { error: Failure }> {
-      const services = extra as Services;
-      try {
-        if (!services.connectivityMonitor.getValue()) {
-          throw new DomainError('offline');
-        }
-        await services.session.waitForAuth();
-        return { data: await operation(services, argument) };
-      } catch (error) {
-        const failure = toFailure(error);
-        if (failure.reason === 'unexpected') {
-          services.crashReporter.recordError(error, 'endpoint request');
-        }
-        return { error: failure };
-      }
-    },
-  };
+  return build.mutation<Result, Argument>({
+    queryFn: (argument, { extra }) =>
+      runOperation(operation, extra as Services, argument),
+  });
 }
 
-export function defineCallable<Name extends CallableName>(name: Name) {
-  return defineOperation(({ firebase }, request: CallableRequest<Name>) =>
-    callFunction(firebase, name, request),
-  );
+export function defineCallableMutation<Name extends CallableName>(
+  build: Builder,
+  name: Name,
+) {
+  return defineMutation(build, createCallableOperation(name));
 }
 
-interface CacheLifecycle<Result> extends EndpointApi {
-  cacheEntryRemoved: Promise<void>;
-  updateCachedData: (recipe: (draft: unknown) => Result) => unknown;
+/** Its result does not outlive the component, so every opening asks the server. */
+export function defineCallableQuery<Name extends CallableName>(
+  build: Builder,
+  name: Name,
+) {
+  return build.query<CallableResponse<Name>, CallableRequest<Name>>({
+    queryFn: (request, { extra }) =>
+      runOperation(createCallableOperation(name), extra as Services, request),
+    keepUnusedDataFor: 0,
+  });
 }
 
 /**
@@ -77,39 +75,63 @@ interface CacheLifecycle<Result> extends EndpointApi {
  * listeners from one server target, so its documents are read once.
  */
 export function defineLiveQuery<Result, Argument = void>(
+  build: Builder,
   watch: (scope: MemberScope, argument: Argument) => LiveSource<Result>,
-) {
-  return {
-    ...defineOperation((services, argument: Argument) =>
-      readFirstValue(watch(getMemberScope(services), argument)),
-    ),
-    async onCacheEntryAdded(
-      argument: Argument,
-      { extra, cacheEntryRemoved, updateCachedData }: CacheLifecycle<Result>,
-    ): Promise<void> {
-      const services = extra as Services;
+): QueryDefinition<NoInfer<Argument>, typeof baseQuery, never, Result, 'api'> {
+  const readValue: Operation<Result, Argument> = (services, argument) =>
+    readFirstValue(watch(getMemberScope(services), argument));
+
+  return build.query<Result, Argument>({
+    queryFn: (argument, { extra }) =>
+      runOperation(readValue, extra as Services, argument),
+
+    async onCacheEntryAdded(argument, lifecycle) {
+      const services = lifecycle.extra as Services;
       await services.session.waitForAuth();
       if (services.session.getValue().status !== 'signedIn') {
         return;
       }
       const unsubscribe = watch(getMemberScope(services), argument)(
         value =>
-          updateCachedData(draft =>
-            // Unchanged documents keep their identity, so their rows do not render again.
-            copyWithStructuralSharing(
-              isDraft(draft) ? original(draft) : draft,
-              value,
-            ),
+          // Unchanged documents keep their identity, so their rows do not render again.
+          lifecycle.updateCachedData(() =>
+            copyWithStructuralSharing(lifecycle.getCacheEntry().data, value),
           ),
         () => {
           // The first read reports a refusal. A later one means that the role
           // or access changed, and the session then replaces the screen.
         },
       );
-      await cacheEntryRemoved;
+      await lifecycle.cacheEntryRemoved;
       unsubscribe();
     },
-  };
+  });
+}
+
+function createCallableOperation<Name extends CallableName>(
+  name: Name,
+): Operation<CallableResponse<Name>, CallableRequest<Name>> {
+  return ({ firebase }, request) => callFunction(firebase, name, request);
+}
+
+async function runOperation<Result, Argument>(
+  operation: Operation<Result, Argument>,
+  services: Services,
+  argument: Argument,
+): Promise<{ data: Result } | { error: Failure }> {
+  try {
+    if (!services.connectivityMonitor.getValue()) {
+      throw new DomainError('offline');
+    }
+    await services.session.waitForAuth();
+    return { data: await operation(services, argument) };
+  } catch (error) {
+    const failure = toFailure(error);
+    if (failure.reason === 'unexpected') {
+      services.crashReporter.recordError(error, 'endpoint request');
+    }
+    return { error: failure };
+  }
 }
 
 function getMemberScope(services: Services): MemberScope {

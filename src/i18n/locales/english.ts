@@ -15,6 +15,7 @@ import privacy from './en/privacy.json';
 import reports from './en/reports.json';
 import review from './en/review.json';
 import settings from './en/settings.json';
+import startup from './en/startup.json';
 
 export const english = {
   errors,
@@ -34,4 +35,5 @@ export const english = {
   reports,
   review,
   settings,
+  startup,
 };

@@ -15,6 +15,7 @@ import privacy from './es/privacy.json';
 import reports from './es/reports.json';
 import review from './es/review.json';
 import settings from './es/settings.json';
+import startup from './es/startup.json';
 
 /** A model-made translation. */
 export const spanish = {
@@ -35,4 +36,5 @@ export const spanish = {
   reports,
   review,
   settings,
+  startup,
 };

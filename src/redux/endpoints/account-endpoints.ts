@@ -8,83 +8,69 @@ import {
   confirmPassword,
   requestPasswordReset,
 } from '../../services/session/account-actions';
-import { baseApi, defineOperation } from '../base-api';
+import { baseApi, defineMutation } from '../base-api';
 
 export const {
   useSignInMutation,
   useCreateOrganisationMutation,
   useJoinWithInviteMutation,
   useRequestPasswordResetMutation,
-  useDeleteAccountMutation,
   useDeleteOrganisationMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    signIn: build.mutation(
-      defineOperation(async ({ session }, credentials: Credentials) => {
+    signIn: defineMutation(
+      build,
+      async ({ session }, credentials: Credentials) => {
         await session.signIn(credentials);
         return null;
-      }),
+      },
     ),
-    createOrganisation: build.mutation(
-      defineOperation(
-        async (
-          { firebase, session },
-          request: CallableRequest<'createOrganisation'>,
-        ) => {
-          await callFunction(firebase, 'createOrganisation', request);
-          await session.signIn(request);
-          return null;
-        },
-      ),
+    createOrganisation: defineMutation(
+      build,
+      async (
+        { firebase, session },
+        request: CallableRequest<'createOrganisation'>,
+      ) => {
+        await callFunction(firebase, 'createOrganisation', request);
+        await session.signIn(request);
+        return null;
+      },
     ),
-    joinWithInvite: build.mutation(
-      defineOperation(
-        async (
-          { firebase, session },
-          request: CallableRequest<'joinWithInvite'>,
-        ) => {
-          await callFunction(firebase, 'joinWithInvite', request);
-          await session.signIn(request);
-          return null;
-        },
-      ),
+    joinWithInvite: defineMutation(
+      build,
+      async (
+        { firebase, session },
+        request: CallableRequest<'joinWithInvite'>,
+      ) => {
+        await callFunction(firebase, 'joinWithInvite', request);
+        await session.signIn(request);
+        return null;
+      },
     ),
-    requestPasswordReset: build.mutation(
-      defineOperation(
-        async (
-          { firebase },
-          { email, language }: { email: string; language: Language },
-        ) => {
-          await requestPasswordReset(firebase, email, language);
-          return null;
-        },
-      ),
+    requestPasswordReset: defineMutation(
+      build,
+      async (
+        { firebase },
+        { email, language }: { email: string; language: Language },
+      ) => {
+        await requestPasswordReset(firebase, email, language);
+        return null;
+      },
     ),
-    deleteAccount: build.mutation(
-      defineOperation(
-        async ({ firebase, session }, { password }: { password: string }) => {
-          await confirmPassword(firebase, password);
-          await callFunction(firebase, 'deleteAccount', {});
-          await session.signOut();
-          return null;
-        },
-      ),
-    ),
-    deleteOrganisation: build.mutation(
-      defineOperation(
-        async (
-          { firebase, session },
-          {
-            password,
-            ...request
-          }: CallableRequest<'deleteOrganisation'> & { password: string },
-        ) => {
-          await confirmPassword(firebase, password);
-          await callFunction(firebase, 'deleteOrganisation', request);
-          await session.signOut();
-          return null;
-        },
-      ),
+    deleteOrganisation: defineMutation(
+      build,
+      async (
+        { firebase, session },
+        {
+          password,
+          ...request
+        }: CallableRequest<'deleteOrganisation'> & { password: string },
+      ) => {
+        await confirmPassword(firebase, password);
+        await callFunction(firebase, 'deleteOrganisation', request);
+        await session.signOut();
+        return null;
+      },
     ),
   }),
 });

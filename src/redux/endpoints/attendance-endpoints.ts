@@ -5,7 +5,7 @@ import {
   watchPendingCorrections,
   watchPeriodEvents,
 } from '../../services/data/attendance-sources';
-import { baseApi, defineCallable, defineLiveQuery } from '../base-api';
+import { baseApi, defineCallableMutation, defineLiveQuery } from '../base-api';
 
 export const {
   useGetAttendanceQuery,
@@ -21,18 +21,16 @@ export const {
   useReopenPeriodMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    getAttendance: build.query(defineLiveQuery(watchAttendance)),
-    getFlaggedDays: build.query(defineLiveQuery(watchFlaggedDays)),
-    getCorrections: build.query(defineLiveQuery(watchCorrections)),
-    getPendingCorrections: build.query(
-      defineLiveQuery(watchPendingCorrections),
-    ),
-    getPeriodEvents: build.query(defineLiveQuery(watchPeriodEvents)),
-    requestCorrection: build.mutation(defineCallable('requestCorrection')),
-    decideCorrection: build.mutation(defineCallable('decideCorrection')),
-    editAttendance: build.mutation(defineCallable('editAttendance')),
-    markDayReviewed: build.mutation(defineCallable('markDayReviewed')),
-    approvePeriod: build.mutation(defineCallable('approvePeriod')),
-    reopenPeriod: build.mutation(defineCallable('reopenPeriod')),
+    getAttendance: defineLiveQuery(build, watchAttendance),
+    getFlaggedDays: defineLiveQuery(build, watchFlaggedDays),
+    getCorrections: defineLiveQuery(build, watchCorrections),
+    getPendingCorrections: defineLiveQuery(build, watchPendingCorrections),
+    getPeriodEvents: defineLiveQuery(build, watchPeriodEvents),
+    requestCorrection: defineCallableMutation(build, 'requestCorrection'),
+    decideCorrection: defineCallableMutation(build, 'decideCorrection'),
+    editAttendance: defineCallableMutation(build, 'editAttendance'),
+    markDayReviewed: defineCallableMutation(build, 'markDayReviewed'),
+    approvePeriod: defineCallableMutation(build, 'approvePeriod'),
+    reopenPeriod: defineCallableMutation(build, 'reopenPeriod'),
   }),
 });

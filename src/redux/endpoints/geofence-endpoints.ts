@@ -3,7 +3,7 @@ import {
   watchGeofences,
   watchUnreadAlertCount,
 } from '../../services/data/organisation-sources';
-import { baseApi, defineCallable, defineLiveQuery } from '../base-api';
+import { baseApi, defineCallableMutation, defineLiveQuery } from '../base-api';
 
 export const {
   useGetGeofencesQuery,
@@ -14,11 +14,11 @@ export const {
   useMarkAlertsReadMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    getGeofences: build.query(defineLiveQuery(watchGeofences)),
-    saveGeofence: build.mutation(defineCallable('saveGeofence')),
-    deleteGeofence: build.mutation(defineCallable('deleteGeofence')),
-    getAlerts: build.query(defineLiveQuery(watchAlerts)),
-    getUnreadAlertCount: build.query(defineLiveQuery(watchUnreadAlertCount)),
-    markAlertsRead: build.mutation(defineCallable('markAlertsRead')),
+    getGeofences: defineLiveQuery(build, watchGeofences),
+    saveGeofence: defineCallableMutation(build, 'saveGeofence'),
+    deleteGeofence: defineCallableMutation(build, 'deleteGeofence'),
+    getAlerts: defineLiveQuery(build, watchAlerts),
+    getUnreadAlertCount: defineLiveQuery(build, watchUnreadAlertCount),
+    markAlertsRead: defineCallableMutation(build, 'markAlertsRead'),
   }),
 });

@@ -4,7 +4,7 @@ import {
   watchOpenInvites,
   watchTeams,
 } from '../../services/data/organisation-sources';
-import { baseApi, defineCallable, defineLiveQuery } from '../base-api';
+import { baseApi, defineCallableMutation, defineLiveQuery } from '../base-api';
 
 export const {
   useGetMembersQuery,
@@ -23,19 +23,19 @@ export const {
   useSetMemberRoleMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    getMembers: build.query(defineLiveQuery(watchMembers)),
-    getDeviceStatuses: build.query(defineLiveQuery(watchDeviceStatuses)),
-    getTeams: build.query(defineLiveQuery(watchTeams)),
-    getOpenInvites: build.query(defineLiveQuery(watchOpenInvites)),
-    createInvite: build.mutation(defineCallable('createInvite')),
-    resendInvite: build.mutation(defineCallable('resendInvite')),
-    revokeInvite: build.mutation(defineCallable('revokeInvite')),
-    createTeam: build.mutation(defineCallable('createTeam')),
-    renameTeam: build.mutation(defineCallable('renameTeam')),
-    deleteTeam: build.mutation(defineCallable('deleteTeam')),
-    moveEmployee: build.mutation(defineCallable('moveEmployee')),
-    deactivateEmployee: build.mutation(defineCallable('deactivateEmployee')),
-    reactivateEmployee: build.mutation(defineCallable('reactivateEmployee')),
-    setMemberRole: build.mutation(defineCallable('setMemberRole')),
+    getMembers: defineLiveQuery(build, watchMembers),
+    getDeviceStatuses: defineLiveQuery(build, watchDeviceStatuses),
+    getTeams: defineLiveQuery(build, watchTeams),
+    getOpenInvites: defineLiveQuery(build, watchOpenInvites),
+    createInvite: defineCallableMutation(build, 'createInvite'),
+    resendInvite: defineCallableMutation(build, 'resendInvite'),
+    revokeInvite: defineCallableMutation(build, 'revokeInvite'),
+    createTeam: defineCallableMutation(build, 'createTeam'),
+    renameTeam: defineCallableMutation(build, 'renameTeam'),
+    deleteTeam: defineCallableMutation(build, 'deleteTeam'),
+    moveEmployee: defineCallableMutation(build, 'moveEmployee'),
+    deactivateEmployee: defineCallableMutation(build, 'deactivateEmployee'),
+    reactivateEmployee: defineCallableMutation(build, 'reactivateEmployee'),
+    setMemberRole: defineCallableMutation(build, 'setMemberRole'),
   }),
 });

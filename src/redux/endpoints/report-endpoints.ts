@@ -1,4 +1,8 @@
-import { baseApi, defineCallable } from '../base-api';
+import {
+  baseApi,
+  defineCallableMutation,
+  defineCallableQuery,
+} from '../base-api';
 
 export const {
   useGetDailyRouteQuery,
@@ -6,16 +10,8 @@ export const {
   useExportReportMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    // Neither result outlives its screen: the server records each opening of a
-    // route, and a report must include the latest corrections.
-    getDailyRoute: build.query({
-      ...defineCallable('getDailyRoute'),
-      keepUnusedDataFor: 0,
-    }),
-    buildReport: build.query({
-      ...defineCallable('buildReport'),
-      keepUnusedDataFor: 0,
-    }),
-    exportReport: build.mutation(defineCallable('exportReport')),
+    getDailyRoute: defineCallableQuery(build, 'getDailyRoute'),
+    buildReport: defineCallableQuery(build, 'buildReport'),
+    exportReport: defineCallableMutation(build, 'exportReport'),
   }),
 });

@@ -1,5 +1,5 @@
 import { watchSettingsRevisions } from '../../services/data/attendance-sources';
-import { baseApi, defineCallable, defineLiveQuery } from '../base-api';
+import { baseApi, defineCallableMutation, defineLiveQuery } from '../base-api';
 
 export const {
   useGetSettingsRevisionsQuery,
@@ -12,13 +12,13 @@ export const {
   useRemoveLeaveMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    getSettingsRevisions: build.query(defineLiveQuery(watchSettingsRevisions)),
-    updateSettings: build.mutation(defineCallable('updateSettings')),
-    requestReconsent: build.mutation(defineCallable('requestReconsent')),
-    setTeamHours: build.mutation(defineCallable('setTeamHours')),
-    addHoliday: build.mutation(defineCallable('addHoliday')),
-    removeHoliday: build.mutation(defineCallable('removeHoliday')),
-    addLeave: build.mutation(defineCallable('addLeave')),
-    removeLeave: build.mutation(defineCallable('removeLeave')),
+    getSettingsRevisions: defineLiveQuery(build, watchSettingsRevisions),
+    updateSettings: defineCallableMutation(build, 'updateSettings'),
+    requestReconsent: defineCallableMutation(build, 'requestReconsent'),
+    setTeamHours: defineCallableMutation(build, 'setTeamHours'),
+    addHoliday: defineCallableMutation(build, 'addHoliday'),
+    removeHoliday: defineCallableMutation(build, 'removeHoliday'),
+    addLeave: defineCallableMutation(build, 'addLeave'),
+    removeLeave: defineCallableMutation(build, 'removeLeave'),
   }),
 });

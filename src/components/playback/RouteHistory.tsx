@@ -1,0 +1,39 @@
+import { useState, type JSX } from 'react';
+import { findShiftAt } from '../../../domain/time/shift';
+import type { User } from '../../../domain/schemas/user';
+import { createShiftLookup } from '../../../domain/time/work-schedule';
+import { useNow, useToday } from '../../hooks/use-now';
+import { useProfile } from '../../hooks/use-profile';
+import { useGetDailyRouteQuery } from '../../redux/endpoints/report-endpoints';
+import { RouteBrowser } from './RouteBrowser';
+
+interface RouteHistoryProps {
+  user: User;
+  initialDate?: string;
+  initialTime?: number;
+}
+
+/** An employee's routes, as an admin sees them. */
+export function RouteHistory({
+  user,
+  initialDate,
+  initialTime,
+}: RouteHistoryProps): JSX.Element {
+  const { organisation, settings } = useProfile();
+  const getShift = createShiftLookup({ organisation, user, settings });
+  const currentShift = findShiftAt(useNow(), organisation.timeZone, getShift);
+  const today = useToday();
+  const [date, setDate] = useState(
+    initialDate ?? currentShift?.workDate ?? today,
+  );
+
+  return (
+    <RouteBrowser
+      date={date}
+      onDateChange={setDate}
+      getShift={getShift}
+      query={useGetDailyRouteQuery({ userId: user.id, date })}
+      initialTime={date === initialDate ? initialTime : undefined}
+    />
+  );
+}

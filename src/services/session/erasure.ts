@@ -1,0 +1,33 @@
+// Deletions that involve both the server and this phone's own copy of the points.
+import { callFunction } from '../firebase/call-function';
+import type { FirebaseClient } from '../firebase/firebase-client';
+import type { TrackingService } from '../tracking/tracking-contract';
+import { confirmPassword } from './account-actions';
+import type { SessionService } from './session-service';
+
+interface ErasureDependencies {
+  firebase: FirebaseClient;
+  session: SessionService;
+  tracking: TrackingService;
+}
+
+/** Stops tracking and uploads first, so that attendance counts the erased points. */
+export async function deleteLocationHistory({
+  firebase,
+  tracking,
+}: ErasureDependencies): Promise<void> {
+  await tracking.prepareSignOut();
+  await callFunction(firebase, 'deleteLocationHistory', {});
+  await tracking.eraseLocalHistory();
+}
+
+export async function deleteAccount(
+  { firebase, session, tracking }: ErasureDependencies,
+  password: string,
+): Promise<void> {
+  await confirmPassword(firebase, password);
+  await tracking.prepareSignOut();
+  await callFunction(firebase, 'deleteAccount', {});
+  await tracking.eraseLocalHistory();
+  await session.signOut();
+}
