@@ -1,0 +1,94 @@
+import type { Consent } from '../schemas/consent';
+import type { Team } from '../schemas/organisation';
+import type { User } from '../schemas/user';
+import { matchesSearch } from '../text-search';
+
+export type MemberAction =
+  | 'move'
+  | 'leave'
+  | 'makeAdmin'
+  | 'removeAdmin'
+  | 'deactivate'
+  | 'reactivate'
+  | 'downloadData';
+
+export type MemberGroup =
+  | { kind: 'team'; team: Team; members: User[] }
+  | { kind: 'noTeam' | 'admins' | 'former'; members: User[] };
+
+/** Only these members are asked for consent and appear on the live map. */
+export function isActiveEmployee({ active, role }: User): boolean {
+  return active && role === 'employee';
+}
+
+/** What `viewerId` can do with `member`. The server refuses to remove the last admin. */
+export function listMemberActions(
+  member: User,
+  viewerId: string,
+): MemberAction[] {
+  if (member.deletedAt !== null) {
+    return ['downloadData'];
+  }
+  if (!member.active) {
+    return ['reactivate', 'downloadData'];
+  }
+  if (member.role === 'employee') {
+    return ['move', 'leave', 'makeAdmin', 'deactivate'];
+  }
+  return member.id === viewerId
+    ? ['removeAdmin']
+    : ['removeAdmin', 'deactivate'];
+}
+
+/** Every team, empty ones too, and then the other groups that have members. */
+export function groupMembers(
+  members: readonly User[],
+  teams: readonly Team[],
+): MemberGroup[] {
+  const teamGroups = new Map<string | null, MemberGroup>(
+    teams.map(team => [team.id, { kind: 'team', team, members: [] }]),
+  );
+  const noTeam: MemberGroup = { kind: 'noTeam', members: [] };
+  const admins: MemberGroup = { kind: 'admins', members: [] };
+  const former: MemberGroup = { kind: 'former', members: [] };
+
+  for (const member of members) {
+    if (isActiveEmployee(member)) {
+      (teamGroups.get(member.teamId) ?? noTeam).members.push(member);
+    } else {
+      (member.active ? admins : former).members.push(member);
+    }
+  }
+  return [
+    ...teamGroups.values(),
+    ...[noTeam, admins, former].filter(group => group.members.length > 0),
+  ];
+}
+
+/** Each person's latest consent, by user id. */
+export function indexLatestConsents(
+  consents: readonly Consent[],
+): Map<string, Consent> {
+  const oldestFirst = [...consents].sort(
+    (first, second) => first.givenAt - second.givenAt,
+  );
+  return new Map(oldestFirst.map(consent => [consent.userId, consent]));
+}
+
+/** The groups with only their members whose name or email matches. A blank search keeps all. */
+export function searchMemberGroups(
+  groups: MemberGroup[],
+  searchText: string,
+): MemberGroup[] {
+  if (searchText.trim() === '') {
+    return groups;
+  }
+  return groups
+    .map(group => ({
+      ...group,
+      members: group.members.filter(({ name, email }) =>
+        matchesSearch(`${name} ${email}`, searchText),
+      ),
+    }))
+    .filter(group => group.members.length > 0);
+}

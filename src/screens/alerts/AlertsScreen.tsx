@@ -1,0 +1,106 @@
+import Bell from 'lucide-react-native/icons/bell';
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  isAlertUnread,
+  type AlertGroup,
+} from '../../../domain/admin/alert-groups';
+import type { GeofenceEvent } from '../../../domain/schemas/geofence';
+import { addDays } from '../../../domain/time/calendar-date';
+import { PillButton } from '../../components/buttons/PillButton';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { SectionedList } from '../../components/lists/SectionedList';
+import { useAlertInbox } from '../../hooks/use-alerts';
+import { useFormatters } from '../../hooks/use-formatters';
+import { useToday } from '../../hooks/use-now';
+import type { StackScreenProps } from '../../navigation/route-params';
+import { AlertRow } from './AlertRow';
+
+export function AlertsScreen({
+  navigation,
+}: StackScreenProps<'Alerts'>): JSX.Element {
+  const { t } = useTranslation('alerts');
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const { query, unreadSince, hasMore, loadMore } = useAlertInbox();
+
+  function getDateTitle(date: string): string {
+    if (date === today) {
+      return t('today');
+    }
+    return date === addDays(today, -1)
+      ? t('yesterday')
+      : formatDate(date, 'long');
+  }
+
+  function renderAlert(alert: GeofenceEvent): JSX.Element {
+    const { userId, workDate, ts } = alert;
+    return (
+      <AlertRow
+        alert={alert}
+        isUnread={isAlertUnread(alert, unreadSince)}
+        onPress={() =>
+          navigation.navigate('EmployeeDetail', {
+            userId,
+            date: workDate,
+            time: ts,
+          })
+        }
+      />
+    );
+  }
+
+  function renderGroups(groups: AlertGroup[]): JSX.Element {
+    if (groups.length === 0) {
+      return (
+        <EmptyState
+          icon={Bell}
+          title={t('empty.title')}
+          message={t('empty.message')}
+        >
+          <PillButton
+            variant="secondary"
+            label={t('empty.action')}
+            onPress={() =>
+              navigation.popTo('AdminTabs', { screen: 'Geofences' })
+            }
+          />
+        </EmptyState>
+      );
+    }
+    return (
+      <SectionedList
+        sections={groups.map(({ date, alerts }) => ({
+          key: date,
+          header: <Section title={getDateTitle(date)} />,
+          items: alerts,
+        }))}
+        getItemKey={alert => alert.id}
+        renderItem={renderAlert}
+        footer={
+          hasMore || query.isFetching ? (
+            <PillButton
+              variant="secondary"
+              label={t('loadMore')}
+              isLoading={query.isFetching}
+              onPress={loadMore}
+            />
+          ) : undefined
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={t('title')} subtitle={t('routeNotice')} />
+      <QueryState query={query} hasGutters>
+        {renderGroups}
+      </QueryState>
+    </Screen>
+  );
+}

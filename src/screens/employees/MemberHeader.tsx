@@ -1,0 +1,159 @@
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import Download from 'lucide-react-native/icons/download';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { useState, type JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { getConsentStatus } from '../../../domain/consent/consent-status';
+import { isBatteryLow } from '../../../domain/live/live-person';
+import type { User } from '../../../domain/schemas/user';
+import { Avatar } from '../../components/badges/Avatar';
+import { Badge } from '../../components/badges/Badge';
+import { MOTION_APPEARANCES } from '../../components/badges/motion-status';
+import { IconButton } from '../../components/buttons/IconButton';
+import { Touchable } from '../../components/buttons/Touchable';
+import { Row } from '../../components/layout/Stack';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useFormatters } from '../../hooks/use-formatters';
+import { useLivePeople } from '../../hooks/use-live-people';
+import { useMemberDescription } from '../../hooks/use-member-description';
+import { useNow } from '../../hooks/use-now';
+import { useProfile } from '../../hooks/use-profile';
+import { useGetConsentsQuery } from '../../redux/endpoints/privacy-endpoints';
+import { SIZES, SPACING } from '../../themes/tokens';
+import { CONSENT_APPEARANCES } from '../people/ConsentBadge';
+import { ConsentRecordSheet } from '../people/ConsentRecordSheet';
+import { useShareDataExport } from '../privacy/use-share-data-export';
+import { MemberMenuSheet } from './MemberMenuSheet';
+
+interface MemberProps {
+  member: User;
+}
+
+function ConsentSummary({ member }: MemberProps): JSX.Element | null {
+  const { t } = useTranslation('people');
+  const { settings } = useProfile();
+  const { formatDateOf } = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+  const consents = useGetConsentsQuery(member.id).currentData;
+
+  if (consents === undefined) {
+    return null;
+  }
+  const [consent = null] = consents;
+  const status = getConsentStatus(consent, settings, member);
+  const { icon, tone } = CONSENT_APPEARANCES[status];
+  if (consent === null) {
+    return <Badge icon={icon} label={t('consent.summary.missing')} />;
+  }
+  const date = formatDateOf(consent.withdrawnAt ?? consent.givenAt, 'withYear');
+  return (
+    <>
+      <Touchable onPress={() => setIsOpen(true)} style={styles.consentTarget}>
+        <Badge
+          icon={icon}
+          tone={status === 'given' ? 'neutral' : tone}
+          label={t(`consent.summary.${status}`, { date })}
+        />
+      </Touchable>
+      {isOpen && (
+        <ConsentRecordSheet
+          record={{ user: member, consent, status }}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function BatteryBadge({ percent }: { percent: number }): JSX.Element {
+  const { t } = useTranslation('liveMap');
+  const isLow = isBatteryLow(percent);
+  return (
+    <View accessible role="img" aria-label={t('battery', { percent })}>
+      <Badge
+        icon={isLow ? BatteryLow : BatteryMedium}
+        tone={isLow ? 'danger' : 'neutral'}
+        label={`${percent}%`}
+      />
+    </View>
+  );
+}
+
+/** Who the member is, what their phone last reported, their consent, and the menu. */
+export function MemberHeader({ member }: MemberProps): JSX.Element {
+  const { t } = useTranslation(['people', 'liveMap']);
+  const { formatLastSeen } = useFormatters();
+  const describeMember = useMemberDescription();
+  const now = useNow();
+  const livePerson = useLivePeople(now).currentData?.find(
+    ({ user }) => user.id === member.id,
+  );
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const dataExport = useShareDataExport();
+
+  const { state, lastSeenAt = null, battery = null } = livePerson ?? {};
+  const subtitleParts = [
+    member.teamName,
+    lastSeenAt === null
+      ? null
+      : t('liveMap:lastSeen', { time: formatLastSeen(lastSeenAt, now) }),
+  ];
+
+  return (
+    <>
+      <StackHeader
+        leading={<Avatar name={member.name} status={state} size={48} />}
+        title={member.name}
+        subtitle={
+          subtitleParts.filter(part => part !== null).join(' · ') ||
+          member.email
+        }
+        action={
+          <IconButton
+            icon={EllipsisVertical}
+            label={t('detail.options', { name: member.name })}
+            onPress={() => setIsMenuOpen(true)}
+            style={styles.menuButton}
+          />
+        }
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.badgeScroll}
+      >
+        <Row gap="sm" style={styles.badges}>
+          <Badge
+            {...(state && MOTION_APPEARANCES[state])}
+            label={describeMember(member, livePerson)}
+          />
+          {dataExport.isPending && (
+            <Badge
+              icon={Download}
+              tone="accent"
+              label={t('detail.preparingData')}
+            />
+          )}
+          {battery !== null && <BatteryBadge percent={battery} />}
+          {member.role === 'employee' && <ConsentSummary member={member} />}
+        </Row>
+      </ScrollView>
+      {isMenuOpen && (
+        <MemberMenuSheet
+          member={member}
+          onDownloadData={() => dataExport.run(member.id)}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  menuButton: { marginHorizontal: -SPACING.md },
+  badgeScroll: { flexGrow: 0, flexShrink: 0 },
+  badges: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.lg },
+  consentTarget: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,32 @@
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Trash from 'lucide-react-native/icons/trash';
+import type { JSX } from 'react';
+import type { WidenedTerm } from '../../../domain/consent/widened-terms';
+import { Notice } from '../../components/feedback/Notice';
+import type { SettingsWarning } from '../../hooks/use-settings-warnings';
+
+const APPEARANCES = {
+  reconsent: { icon: ShieldAlert, tone: 'warning' },
+  deletion: { icon: Trash, tone: 'danger' },
+} as const;
+
+interface WarningNoticesProps {
+  warnings: readonly SettingsWarning[];
+  /** Shows only the warnings that these settings cause. */
+  terms?: readonly WidenedTerm[];
+}
+
+export function WarningNotices({
+  warnings,
+  terms,
+}: WarningNoticesProps): JSX.Element {
+  return (
+    <>
+      {warnings
+        .filter(({ term }) => terms === undefined || terms.includes(term))
+        .map(({ term, kind, message }) => (
+          <Notice key={term} {...APPEARANCES[kind]} message={message} />
+        ))}
+    </>
+  );
+}
