@@ -1,12 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { JSX } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { CountBadge } from '../components/badges/CountBadge';
 import { Touchable } from '../components/buttons/Touchable';
 import { Typography } from '../components/text/Typography';
 import { SPACING } from '../themes/tokens';
 import { useTheme } from '../themes/use-theme';
 
 export const TAB_ITEM_HEIGHT = 56;
+
+const NARROW_WINDOW_WIDTH = 360;
 
 interface TabItemProps extends BottomTabBarProps {
   route: BottomTabBarProps['state']['routes'][number];
@@ -19,9 +22,13 @@ export function TabItem({
   navigation,
 }: TabItemProps): JSX.Element {
   const { colors } = useTheme();
-  const { title = route.name, tabBarIcon } =
-    descriptors[route.key]?.options ?? {};
+  const {
+    title = route.name,
+    tabBarIcon,
+    tabBarBadge = 0,
+  } = descriptors[route.key]?.options ?? {};
   const isFocused = state.routes[state.index]?.key === route.key;
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const color = isFocused ? 'accentText' : 'textSecondary';
 
   function selectTab(): void {
@@ -39,7 +46,7 @@ export function TabItem({
     <Touchable
       role="tab"
       aria-selected={isFocused}
-      aria-label={title}
+      aria-label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
       onPress={selectTab}
       style={styles.item}
     >
@@ -50,9 +57,11 @@ export function TabItem({
         color={color}
         numberOfLines={1}
         allowFontScaling={false}
+        style={isNarrow && styles.narrowLabel}
       >
         {title}
       </Typography>
+      <CountBadge count={Number(tabBarBadge)} style={styles.badge} />
     </Touchable>
   );
 }
@@ -68,4 +77,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingTop: SPACING.xs,
   },
+  narrowLabel: { fontSize: 10 },
+  badge: { top: 2, left: '54%' },
 });

@@ -32,7 +32,9 @@ export function IconCircle({
       ]}
     >
       <Icon
-        size={Math.round(size / 2)}
+        size={Math.round(
+          size * (isIconFilled && size >= SIZES.touchTarget ? 0.4 : 0.5),
+        )}
         color={iconColor}
         fill={isIconFilled ? iconColor : 'none'}
       />

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { JSX } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import {
   OPACITY,
   RADII,
@@ -9,10 +9,8 @@ import {
   type ColorName,
 } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
-import { Typography } from '../text/Typography';
+import { CountBadge } from '../badges/CountBadge';
 import { Touchable } from './Touchable';
-
-const MAX_BADGE_COUNT = 99;
 
 export type IconButtonVariant = 'plain' | 'filled' | 'map';
 
@@ -59,18 +57,7 @@ export function IconButton({
       ]}
     >
       <Icon size={variant === 'plain' ? 22 : 20} color={colors[color]} />
-      {badgeCount > 0 && (
-        <View style={[styles.badge, { backgroundColor: colors.accent }]}>
-          <Typography
-            variant="caption"
-            weight="bold"
-            color="onAccent"
-            allowFontScaling={false}
-          >
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </Typography>
-        </View>
-      )}
+      <CountBadge count={badgeCount} style={styles.badge} />
     </Touchable>
   );
 }
@@ -84,15 +71,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   disabled: { opacity: OPACITY.disabled },
-  badge: {
-    position: 'absolute',
-    top: -SPACING.xs,
-    right: -SPACING.xs,
-    minWidth: 20,
-    height: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADII.pill,
-  },
+  badge: { top: -SPACING.xs, right: -SPACING.xs },
 });

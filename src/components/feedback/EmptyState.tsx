@@ -62,7 +62,11 @@ export function EmptyState({
           {message}
         </Typography>
       </Column>
-      {children}
+      {children !== undefined && (
+        <Column gap="sm" style={styles.actions}>
+          {children}
+        </Column>
+      )}
     </Column>
   );
 }
@@ -75,5 +79,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  actions: { marginTop: SPACING.sm },
   ring: { padding: 5, borderWidth: 2, borderRadius: RADII.pill },
 });

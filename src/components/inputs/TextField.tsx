@@ -48,6 +48,8 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const { value, placeholder, multiline } = inputProps;
+  const isLabelRaised = isFocused || Boolean(value || placeholder || multiline);
   return (
     <Column gap="sm" style={style}>
       <View
@@ -76,13 +78,17 @@ export function TextField({
             style={[
               inputStyles.text,
               styles.input,
-              inputProps.multiline && styles.multiline,
+              multiline && styles.multiline,
               { color: colors.textPrimary },
             ]}
           />
-          <View aria-hidden style={styles.label}>
+          <View
+            aria-hidden
+            style={[styles.label, !isLabelRaised && styles.restingLabel]}
+          >
             <Typography
-              variant="caption"
+              variant={isLabelRaised ? 'caption' : 'heading'}
+              weight="regular"
               color="textSecondary"
               numberOfLines={1}
               maxFontSizeMultiplier={1.2}
@@ -125,6 +131,7 @@ const styles = StyleSheet.create({
     right: 0,
     pointerEvents: 'none',
   },
+  restingLabel: { bottom: 6, justifyContent: 'center' },
   input: { minHeight: SIZES.control, paddingTop: 23, paddingBottom: 6 },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   hint: { paddingHorizontal: SPACING.xs },

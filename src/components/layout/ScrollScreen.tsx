@@ -1,4 +1,4 @@
-import type { JSX, ReactNode } from 'react';
+import { useState, type JSX, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -7,11 +7,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { applyOpacity, SPACING } from '../../themes/tokens';
+import { SPACING } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
 import { Column } from './Stack';
 import { Screen } from './Screen';
 import { useBottomInset } from './use-bottom-inset';
+
+const SCROLL_THROTTLE_MS = 16;
 
 interface ScrollScreenProps {
   header?: ReactNode;
@@ -33,6 +35,7 @@ export function ScrollScreen({
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const [isScrolled, setIsScrolled] = useState(false);
   const hasHero = hero !== undefined;
   const hasFooter = footer !== undefined;
   return (
@@ -40,6 +43,10 @@ export function ScrollScreen({
       {header}
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > SPACING.sm)
+        }
         contentContainerStyle={styles.scrollContent}
       >
         {hero}
@@ -54,13 +61,13 @@ export function ScrollScreen({
           {children}
         </Column>
       </ScrollView>
-      {hasHero && (
+      {hasHero && isScrolled && (
         <View
           style={[
             styles.statusBarCover,
             {
               height: top,
-              backgroundColor: applyOpacity(colors.background, 0.8),
+              backgroundColor: colors.background,
             },
           ]}
         />

@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { matchesSearch } from '../../../domain/text-search';
 import { useTheme } from '../../themes/use-theme';
 import { Touchable } from '../buttons/Touchable';
-import { EmptyState } from '../feedback/EmptyState';
+import { NoMatches } from '../feedback/NoMatches';
 import { SearchField } from '../inputs/SearchField';
 import { Divider } from '../lists/Divider';
 import { ListGroup } from '../lists/ListGroup';
@@ -72,14 +71,7 @@ function SearchableOptions<Value>({
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            tone="neutral"
-            title={t('noMatches.title')}
-            message={t('noMatches.message')}
-          />
-        }
+        ListEmptyComponent={<NoMatches />}
       />
     </>
   );

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { signInSchema } from '../../../domain/api/requests';
+import { DomainError } from '../../../domain/errors';
 import { Logo } from '../../components/brand/Logo';
 import { MapArtwork } from '../../components/brand/MapArtwork';
 import { PillButton } from '../../components/buttons/PillButton';
@@ -24,6 +25,7 @@ import { Typography } from '../../components/text/Typography';
 import type { StackScreenProps } from '../../navigation/route-params';
 import { useSignInMutation } from '../../redux/endpoints/account-endpoints';
 import { useStoreSelector } from '../../redux/store-hooks';
+import { toFailure } from '../../services/firebase/failures';
 import { SPACING } from '../../themes/tokens';
 
 const HERO_HEIGHT_RATIO = 0.26;
@@ -54,8 +56,18 @@ export function SignInScreen({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
-  const { submit, isSubmitting, formError } = useFormSubmit(form, credentials =>
-    signIn(credentials).unwrap(),
+  const { submit, isSubmitting, formError } = useFormSubmit(
+    form,
+    async credentials => {
+      const { error } = await signIn(credentials);
+      if (error !== undefined) {
+        const { reason } = toFailure(error);
+        throw new DomainError(
+          reason,
+          reason === 'wrongCredentials' ? 'password' : undefined,
+        );
+      }
+    },
   );
   const hasTried = form.formState.isSubmitted || isSubmitting;
 

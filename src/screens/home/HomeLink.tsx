@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { JSX } from 'react';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../components/buttons/Touchable';
@@ -10,12 +11,15 @@ interface HomeLinkProps {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
+  /** Marks a link to another screen. */
+  hasChevron?: boolean;
 }
 
 export function HomeLink({
   icon: Icon,
   label,
   onPress,
+  hasChevron = false,
 }: HomeLinkProps): JSX.Element {
   const { colors } = useTheme();
   return (
@@ -24,20 +28,24 @@ export function HomeLink({
       style={[styles.link, { backgroundColor: colors.surface }]}
     >
       <Icon size={18} color={colors.accentText} />
-      <Typography weight="medium">{label}</Typography>
+      <Typography weight="medium" style={styles.label}>
+        {label}
+      </Typography>
+      {hasChevron && <ChevronRight size={16} color={colors.textSecondary} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  label: { flexGrow: 1 },
   link: {
     flexGrow: 1,
-    minWidth: '48%',
+
     maxWidth: '100%',
     minHeight: SIZES.control,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: 6,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.input,
   },

@@ -24,9 +24,10 @@ export function HomeScreen(): JSX.Element {
       <StatusCard />
       <DeviceTiles />
       <TodayCard />
+      <WorkActions />
       <Row isWrapping gap="sm">
-        <WorkActions />
         <HomeLink
+          hasChevron
           icon={RouteIcon}
           label={t('links.history')}
           onPress={() =>
@@ -34,6 +35,7 @@ export function HomeScreen(): JSX.Element {
           }
         />
         <HomeLink
+          hasChevron
           icon={ShieldCheck}
           label={t('links.consent')}
           onPress={() =>

@@ -21,14 +21,20 @@ import { getMotionStatus } from './work-status';
 export const MAP_OVERLAP = SPACING.lg;
 
 const MAP_HEIGHT_RATIO = 0.41;
-const EMPTY_AREA_HEIGHT = 132;
+const MIN_ROUTE_AREA_HEIGHT = 148;
 
 export function TodayMap(): JSX.Element {
   const { t } = useTranslation('home');
   const { MapCanvas } = usePlatformViews();
-  const { route, lastFix, state } = useTracking();
+  const { route, lastFix, state, blocker } = useTracking();
   const headerHeight = useSafeAreaInsets().top + MAP_HEADER_HEIGHT;
-  const height = useWindowDimensions().height * MAP_HEIGHT_RATIO;
+  const minHeight = headerHeight + MIN_ROUTE_AREA_HEIGHT;
+  const fullHeight = Math.max(
+    minHeight,
+    useWindowDimensions().height * MAP_HEIGHT_RATIO,
+  );
+  // A blocker card needs the room.
+  const height = blocker === null ? fullHeight : minHeight;
   const mapRef = useRef<MapCanvasHandle>(null);
   const bounds = useMemo(
     () => getBounds(route?.sessions.flat() ?? []),
@@ -39,15 +45,12 @@ export function TodayMap(): JSX.Element {
     if (bounds !== null) {
       mapRef.current?.fitBounds(bounds, { isAnimated: false });
     }
-  }, [bounds]);
+  }, [bounds, height]);
 
   if (route === null || bounds === null) {
     return (
       <View>
-        <MapArtwork
-          height={headerHeight + EMPTY_AREA_HEIGHT}
-          fadeHeight={EMPTY_AREA_HEIGHT}
-        />
+        <MapArtwork height={minHeight} fadeHeight={MIN_ROUTE_AREA_HEIGHT / 2} />
         <View
           style={[
             StyleSheet.absoluteFill,
@@ -69,9 +72,9 @@ export function TodayMap(): JSX.Element {
         isInteractive={false}
         accessibilityLabel={t('map.label')}
         padding={{
-          top: headerHeight + SPACING.sm,
+          top: headerHeight + SPACING.lg,
           right: SPACING.lg,
-          bottom: MAP_OVERLAP + SPACING.sm,
+          bottom: MAP_OVERLAP + SPACING.xl,
           left: SPACING.lg,
         }}
         style={StyleSheet.absoluteFill}

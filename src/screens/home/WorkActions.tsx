@@ -5,6 +5,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast, useToastAction } from '../../components/feedback/use-toast';
+import { Row } from '../../components/layout/Stack';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useTracking } from '../../hooks/use-tracking';
@@ -12,8 +13,8 @@ import { BreakSheet } from './BreakSheet';
 import { HomeLink } from './HomeLink';
 import { isAtWork, isClockedInByHand } from './work-status';
 
-/** The actions that apply right now. Render them inside a wrapping row. */
-export function WorkActions(): JSX.Element {
+/** The actions that apply right now. */
+export function WorkActions(): JSX.Element | null {
   const { t } = useTranslation('home');
   const { tracking, device } = useRuntime();
   const snapshot = useTracking();
@@ -34,9 +35,13 @@ export function WorkActions(): JSX.Element {
     currentShift !== null && suspension === null && !isAtWork(snapshot);
   const canTakeBreak = suspension === null && isAtWork(snapshot);
   const canTakeDayOff = suspension === null && isToggleOn && hasShiftLeftToday;
+  const canClockOut = isClockedInByHand(snapshot);
 
+  if (!canClockIn && !canClockOut && !canTakeBreak && !canTakeDayOff) {
+    return null;
+  }
   return (
-    <>
+    <Row isWrapping gap="sm">
       {canClockIn && (
         <HomeLink
           icon={LogIn}
@@ -44,7 +49,7 @@ export function WorkActions(): JSX.Element {
           onPress={clockIn.run}
         />
       )}
-      {isClockedInByHand(snapshot) && (
+      {canClockOut && (
         <HomeLink
           icon={LogOut}
           label={t('actions.clockOut')}
@@ -78,6 +83,6 @@ export function WorkActions(): JSX.Element {
         onConfirm={tracking.startDayOff}
         onClose={() => setOpenSheet(null)}
       />
-    </>
+    </Row>
   );
 }
