@@ -42,7 +42,7 @@ export const INVITE_TEXTS: Record<
     validity: `Sirve una sola vez, hasta el ${expiry}.`,
     steps: [
       'Instala Dayrounds en tu teléfono.',
-      'Toca «Unirse con un código de invitación».',
+      'Toca «Unirse con un código».',
       'Escribe el código y elige una contraseña.',
     ],
     privacy:

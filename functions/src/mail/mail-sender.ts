@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions';
+import * as logger from 'firebase-functions/logger';
 import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 import { SECOND_MS } from '../../../domain/time/durations';

@@ -15,15 +15,16 @@ const DERIVED_COLLECTIONS = ['Stop', 'GeofenceEvent', 'DailyRoute'];
 function markErased(server: Server, userId: string): Promise<number> {
   const { firestore } = server;
   const userReference = getCollection(firestore, 'User').doc(userId);
-  const newestPointQuery = getPointCollection(firestore, userId)
-    .orderBy('ts', 'desc')
-    .select('ts')
-    .limit(1);
+  const now = server.getTime();
+  const futurePointsQuery = getPointCollection(firestore, userId)
+    .where('ts', '>', new Date(now))
+    .orderBy('ts')
+    .select('ts');
   return firestore.runTransaction(async transaction => {
     const user = (await transaction.get(userReference)).data();
-    const [newestPoint] = (await transaction.get(newestPointQuery)).docs;
+    const newestPoint = (await transaction.get(futurePointsQuery)).docs.at(-1);
     const erasedBefore = Math.max(
-      server.getTime(),
+      now,
       user?.erasedBefore ?? 0,
       instantSchema.safeParse(newestPoint?.get('ts')).data ?? 0,
     );
