@@ -21,7 +21,7 @@ export async function checkIndexes(): Promise<string> {
   if (missingIndexes.length > 0) {
     throw new Error(
       [
-        'firestore.indexes.json lacks these indexes. For a query with equality filters only, see EQUALITY_ONLY_FIELDS in dev/indexes/index-coverage.ts.',
+        'firestore.indexes.json lacks these indexes. For a query with equality filters only, extend the lists in dev/indexes/index-coverage.ts.',
         ...missingIndexes.map(index => JSON.stringify(index)),
       ].join('\n'),
     );

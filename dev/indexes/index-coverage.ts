@@ -47,12 +47,11 @@ export const indexUsageSchema = z
     })),
   );
 
-/**
- * The emulator lists a query's equality fields alphabetically, then its range or
- * sort fields, and does not say where the first group ends. A query that ends in
- * one of these fields has only equality filters, so single-field indexes serve
- * it. An entry is a field of any collection, or `Collection.field`.
- */
+// The emulator lists a query's equality fields alphabetically, then its range or
+// sort fields, and does not say where the first group ends. These two lists name
+// the queries with equality filters only, which single-field indexes serve.
+
+/** No query sorts by these or gives them a range, so a query that ends in one qualifies. */
 const EQUALITY_ONLY_FIELDS = new Set([
   'orgId',
   'userId',
@@ -60,8 +59,16 @@ const EQUALITY_ONLY_FIELDS = new Set([
   'role',
   'status',
   'usedBy',
-  'Stop.workDate',
-  'TimeEntry.workDate',
+  'withdrawnAt',
+]);
+
+/** Queries whose last field has a range elsewhere. */
+const EQUALITY_ONLY_QUERIES = new Set([
+  'DailyRoute userId workDate',
+  'GeofenceEvent userId workDate',
+  'Stop userId workDate',
+  'TimeEntry orgId userId workDate',
+  'TrackingSession orgId userId workDate',
 ]);
 
 /** The indexes of `usedIndexes` that a project deployed with `configuration` would lack. */
@@ -86,10 +93,13 @@ function getIndexKey(index: CompositeIndex): string {
 
 function isEqualityOnly({ collectionGroup, fields }: CompositeIndex): boolean {
   const { fieldPath = '', order } = fields.at(-1) ?? {};
+  const queryKey = [
+    collectionGroup,
+    ...fields.map(field => field.fieldPath),
+  ].join(' ');
   return (
     order === 'ASCENDING' &&
-    (EQUALITY_ONLY_FIELDS.has(fieldPath) ||
-      EQUALITY_ONLY_FIELDS.has(`${collectionGroup}.${fieldPath}`))
+    (EQUALITY_ONLY_FIELDS.has(fieldPath) || EQUALITY_ONLY_QUERIES.has(queryKey))
   );
 }
 

@@ -34,7 +34,7 @@ const DAY_COLUMNS: Columns<DayRow | SiteVisitRow> = {
   team: row => row.team,
 };
 
-const ATTENDANCE_COLUMNS: Columns<DayRow> = {
+const ATTENDANCE_CSV_COLUMNS: Columns<DayRow> = {
   ...DAY_COLUMNS,
   clockIn: row => row.clockIn,
   clockOut: row => row.clockOut,
@@ -42,7 +42,7 @@ const ATTENDANCE_COLUMNS: Columns<DayRow> = {
   distanceKm: row => formatDecimal(row.distanceKm),
 };
 
-const DISTANCE_COLUMNS: Columns<DayRow> = {
+const DISTANCE_CSV_COLUMNS: Columns<DayRow> = {
   ...DAY_COLUMNS,
   distanceKm: row => formatDecimal(row.distanceKm),
 };
@@ -58,9 +58,9 @@ export function toCsvFile(report: Report): TextFile {
 function writeReport(report: Report): string {
   switch (report.type) {
     case 'attendance':
-      return writeRows(ATTENDANCE_COLUMNS, report.rows);
+      return writeRows(ATTENDANCE_CSV_COLUMNS, report.rows);
     case 'distance':
-      return writeRows(DISTANCE_COLUMNS, report.rows);
+      return writeRows(DISTANCE_CSV_COLUMNS, report.rows);
     case 'timesheet':
       return writeRows(
         getTimesheetColumns(report.distanceUnit, report.currency),
