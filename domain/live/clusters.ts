@@ -15,7 +15,7 @@ import {
 import { TILE_SIZE_PT, type Viewport } from './viewport';
 
 /** Markers closer than this would cover each other. */
-const CLUSTER_RADIUS_PT = 48;
+const CLUSTER_RADIUS_PT = 56;
 
 /** From this zoom on, or within this distance, zooming in no longer separates people. */
 const STREET_ZOOM = 17;

@@ -6,7 +6,7 @@ import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getConsentStatus } from '../../../domain/consent/consent-status';
-import { isBatteryLow } from '../../../domain/live/live-person';
+import { isBatteryLow, type LiveState } from '../../../domain/live/live-person';
 import type { User } from '../../../domain/schemas/user';
 import { Avatar } from '../../components/badges/Avatar';
 import { Badge } from '../../components/badges/Badge';
@@ -22,6 +22,7 @@ import { useNow } from '../../hooks/use-now';
 import { useProfile } from '../../hooks/use-profile';
 import { useGetConsentsQuery } from '../../redux/endpoints/privacy-endpoints';
 import { SIZES, SPACING } from '../../themes/tokens';
+import { useTheme } from '../../themes/use-theme';
 import { CONSENT_APPEARANCES } from '../people/ConsentBadge';
 import { ConsentRecordSheet } from '../people/ConsentRecordSheet';
 import { useShareDataExport } from '../privacy/use-share-data-export';
@@ -64,6 +65,28 @@ function ConsentSummary({ member }: MemberProps): JSX.Element | null {
         />
       )}
     </>
+  );
+}
+
+function StateBadge({
+  state,
+  label,
+}: {
+  state: LiveState | undefined;
+  label: string;
+}): JSX.Element {
+  const { tones } = useTheme();
+  if (state === undefined) {
+    return <Badge label={label} />;
+  }
+  const { icon: Icon, tone } = MOTION_APPEARANCES[state];
+  const { text } = tones[tone];
+  return (
+    <Badge
+      tone={tone}
+      leading={<Icon size={12} color={text} fill={text} />}
+      label={label}
+    />
   );
 }
 
@@ -125,8 +148,8 @@ export function MemberHeader({ member }: MemberProps): JSX.Element {
         style={styles.badgeScroll}
       >
         <Row gap="sm" style={styles.badges}>
-          <Badge
-            {...(state && MOTION_APPEARANCES[state])}
+          <StateBadge
+            state={state}
             label={describeMember(member, livePerson)}
           />
           {dataExport.isPending && (

@@ -6,7 +6,7 @@ import { Typography } from '../../components/text/Typography';
 import { RADII, SIZES, SPACING } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
 
-const SIZE = { width: 88, height: 72 };
+const SIZE = { width: 104, height: 72 };
 const ANCHOR = { x: 0.5, y: SIZES.touchTarget / 2 / SIZE.height };
 
 interface LabelledMarkerProps extends Omit<

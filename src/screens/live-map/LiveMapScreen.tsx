@@ -43,7 +43,7 @@ export function LiveMapScreen(): JSX.Element {
       top: headerHeight + SPACING.xl,
       bottom: sheetHeight + MARKER_MARGIN,
       left: MARKER_MARGIN,
-      right: MARKER_MARGIN,
+      right: MARKER_MARGIN + SPACING.lg,
     }),
     [headerHeight, sheetHeight],
   );

@@ -1,14 +1,9 @@
 import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useMemo, type JSX } from 'react';
+import { useMemo, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
 import {
   EMPTY_LIVE_FILTER,
   type LiveFilter,
@@ -19,7 +14,7 @@ import { Touchable } from '../../components/buttons/Touchable';
 import { Notice } from '../../components/feedback/Notice';
 import { Column } from '../../components/layout/Stack';
 import { useIsOnline } from '../../hooks/use-is-online';
-import { RADII, SIZES, SPACING } from '../../themes/tokens';
+import { RADII, SPACING } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
 import { PeopleFilterRow } from './PeopleFilterRow';
 import { PeopleList } from './PeopleList';
@@ -63,7 +58,7 @@ interface PeopleSheetProps {
   onShowEveryone: () => void;
 }
 
-/** The draggable list over the map, and the map button that moves with it. */
+/** The draggable list over the map, and the map button above it. */
 export function PeopleSheet({
   people,
   now,
@@ -76,8 +71,7 @@ export function PeopleSheet({
 }: PeopleSheetProps): JSX.Element {
   const { t } = useTranslation('liveMap');
   const isOnline = useIsOnline();
-  const animatedIndex = useSharedValue(-1);
-  const animatedPosition = useSharedValue(0);
+  const [snapIndex, setSnapIndex] = useState(RESTING_INDEX);
   const snapPoints = useMemo(
     () => [
       COLLAPSED_HEIGHT,
@@ -86,33 +80,26 @@ export function PeopleSheet({
     ],
     [restingHeight],
   );
-  const buttonStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(
-      animatedIndex.get(),
-      [-1, 0, RESTING_INDEX, EXPANDED_INDEX],
-      [0, 1, 1, 0],
-    ),
-    pointerEvents: animatedIndex.get() > RESTING_INDEX + 0.5 ? 'none' : 'auto',
-    transform: [{ translateY: animatedPosition.get() }],
-  }));
+  const sheetHeight =
+    snapIndex === RESTING_INDEX ? restingHeight : COLLAPSED_HEIGHT;
 
   return (
     <>
-      <Animated.View style={[styles.button, buttonStyle]}>
+      {snapIndex !== EXPANDED_INDEX && (
         <IconButton
           icon={LocateFixed}
           variant="map"
           label={t('showEveryone')}
           onPress={onShowEveryone}
+          style={[styles.button, { bottom: sheetHeight + SPACING.md }]}
         />
-      </Animated.View>
+      )}
       <BottomSheet
         index={RESTING_INDEX}
         snapPoints={snapPoints}
         topInset={topInset}
         enableDynamicSizing={false}
-        animatedIndex={animatedIndex}
-        animatedPosition={animatedPosition}
+        onChange={setSnapIndex}
         handleComponent={SheetHandle}
         backgroundComponent={SheetBackground}
         // By default the sheet is one element, which hides its rows from screen readers.
@@ -144,6 +131,7 @@ function SheetBackground(): JSX.Element {
         styles.background,
         {
           backgroundColor: colors.sheet,
+          borderColor: colors.border,
           boxShadow: `0 -2px 12px ${colors.shadow}`,
         },
       ]}
@@ -154,10 +142,12 @@ function SheetBackground(): JSX.Element {
 const styles = StyleSheet.create({
   button: {
     position: 'absolute',
-    top: -SIZES.touchTarget - SPACING.md,
+
     right: SPACING.lg,
   },
   background: {
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     pointerEvents: 'none',

@@ -25,7 +25,9 @@ export function MemberGroupHeader({
   const ownHours = group.kind === 'team' ? teamHours[group.team.id] : undefined;
 
   return (
-    <Row style={styles.header}>
+    <Row
+      style={[styles.header, group.members.length === 0 && styles.emptyGroup]}
+    >
       <View style={styles.text}>
         <Typography role="heading" variant="heading" numberOfLines={2}>
           {group.kind === 'team' ? group.team.name : t(`groups.${group.kind}`)}
@@ -59,5 +61,6 @@ export function MemberGroupHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: SIZES.touchTarget, marginBottom: -SPACING.xs },
+  emptyGroup: { marginBottom: SPACING.xs },
   text: { flex: 1, paddingLeft: SPACING.xs },
 });

@@ -41,6 +41,7 @@ export function SettingsScreen({
   const { isDirty, errors } = form.formState;
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
+  const error = submission.formError ?? errors.workDays?.message;
   const sectionProps = { form, warnings: isDirty ? warnings : [] };
   const header = (
     <>
@@ -67,9 +68,11 @@ export function SettingsScreen({
         }
       />
       {/* The field at fault may be scrolled out of view. */}
-      <View style={styles.error}>
-        <InlineError error={submission.formError ?? errors.workDays?.message} />
-      </View>
+      {error !== undefined && (
+        <View style={styles.error}>
+          <InlineError error={error} />
+        </View>
+      )}
     </>
   );
 
@@ -102,4 +105,6 @@ export function SettingsScreen({
   );
 }
 
-const styles = StyleSheet.create({ error: { paddingHorizontal: SPACING.lg } });
+const styles = StyleSheet.create({
+  error: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+});

@@ -128,9 +128,9 @@ export function WorkHoursSection({
   );
 }
 
-/** A finger cannot pick one day in 365, so values over a month go in fives. */
+/** A finger cannot pick one day in 365, so values from four weeks on go in fives. */
 function snapRetentionDays(days: number): number {
-  return days <= 30 ? days : Math.round(days / 5) * 5;
+  return days <= 27 ? days : Math.round(days / 5) * 5;
 }
 
 export function RetentionSection({
