@@ -80,6 +80,16 @@ export async function startTracking(phone: Phone): Promise<void> {
   await waitForHeading(phone.page, 'Tracking');
 }
 
+/** Drives until `time` offline, since moving the clock would time out an upload in flight. */
+export async function recordJourney(
+  { controls }: Phone,
+  time: string,
+): Promise<void> {
+  await controls.setOnline(false);
+  await controls.driveRoute('Depot', 'Quarry Works', 2);
+  await controls.advanceTo(getShiftTime(time));
+}
+
 export async function openPrivacyItem(
   { page }: Phone,
   label: string,

@@ -41,3 +41,7 @@ export async function fillFields(
     await page.getByRole('textbox', { name, exact: true }).fill(value);
   }
 }
+
+export function waitForConsentScreen(page: Page): Promise<void> {
+  return waitForHeading(page, 'Share your location during work hours?');
+}

@@ -26,7 +26,7 @@ export function HomeBanners(): JSX.Element {
   return (
     <>
       {blocker !== null && blocker !== 'consent' && (
-        <BlockerCard permission={blocker} />
+        <BlockerCard key={blocker} permission={blocker} />
       )}
       {sync.isQueueFull && (
         <Banner

@@ -21,13 +21,13 @@ import { isAtWork } from './work-status';
 
 interface LabelledFigureProps {
   label: string;
-  value: string;
+  value?: string;
   unit?: string;
 }
 
 function LabelledFigure({
   label,
-  value,
+  value = '–',
   unit,
 }: LabelledFigureProps): JSX.Element {
   return (
@@ -95,12 +95,14 @@ export function TodayCard(): JSX.Element {
       <Row isWrapping gap="sm">
         <LabelledFigure
           label={t('today.clockIn')}
-          value={clockIn === null ? '–' : formatTime(clockIn)}
+          value={clockIn === null ? undefined : formatTime(clockIn)}
         />
         <LabelledFigure
           label={t('today.clockOut')}
           value={
-            clockOut === null || isAtWork(snapshot) ? '–' : formatTime(clockOut)
+            clockOut === null || isAtWork(snapshot)
+              ? undefined
+              : formatTime(clockOut)
           }
         />
         <LabelledFigure

@@ -45,7 +45,7 @@ export function TodayMap(): JSX.Element {
     if (bounds !== null) {
       mapRef.current?.fitBounds(bounds, { isAnimated: false });
     }
-  }, [bounds, height]);
+  }, [bounds]);
 
   if (route === null || bounds === null) {
     return (
@@ -58,7 +58,12 @@ export function TodayMap(): JSX.Element {
             { top: headerHeight },
           ]}
         >
-          <Badge icon={RouteIcon} label={t('map.empty')} />
+          <Badge
+            icon={RouteIcon}
+            label={t(
+              getMotionStatus(state) === 'off' ? 'map.empty' : 'map.locating',
+            )}
+          />
         </View>
         <GreetingHeader hasRoute={false} />
       </View>
@@ -67,6 +72,7 @@ export function TodayMap(): JSX.Element {
   return (
     <View style={{ height }}>
       <MapCanvas
+        key={height}
         ref={mapRef}
         initialBounds={bounds}
         isInteractive={false}

@@ -6,6 +6,7 @@ import { useProfile } from '../../hooks/use-profile';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useTracking } from '../../hooks/use-tracking';
 import type { OffReason } from '../../services/tracking/tracking-contract';
+import { isAtWork } from './work-status';
 
 interface StatusText {
   label: string;
@@ -17,7 +18,8 @@ export function useStatusText(): StatusText {
   const { t } = useTranslation('home');
   const { operatingSystem } = useRuntime().device;
   const { timeZone } = useProfile().organisation;
-  const { state, currentShift, stoppedAt, suspension, blocker } = useTracking();
+  const snapshot = useTracking();
+  const { state, currentShift, stoppedAt, suspension, blocker } = snapshot;
   const { formatTime, formatDate } = useFormatters();
   const today = useToday();
 
@@ -30,10 +32,13 @@ export function useStatusText(): StatusText {
   }
 
   function explainOff(reason: OffReason): string {
-    if (reason === 'user' && suspension !== null) {
+    if (suspension !== null) {
       return t(`status.suspended.${suspension.reason}`, {
         time: formatTime(suspension.endsAt),
       });
+    }
+    if (reason !== 'otherPhone' && isAtWork(snapshot)) {
+      return t('status.clockedIn');
     }
     return t(
       `status.offReason.${reason === 'user' && blocker !== null ? 'permissionMissing' : reason}`,

@@ -1,31 +1,63 @@
-import type { JSX, ReactNode } from 'react';
+import Settings from 'lucide-react-native/icons/settings';
+import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { PillButton } from '../../components/buttons/PillButton';
 import { Banner } from '../../components/feedback/Banner';
+import { useToastAction } from '../../components/feedback/use-toast';
 import { useRuntime } from '../../hooks/use-runtime';
 import type { PermissionName } from '../../services/device/permission-gateway';
-import { OpenSettingsButton } from './OpenSettingsButton';
 import { PERMISSION_ICONS } from './permission-checks';
+import { usePermissionPrompts } from './use-permission-prompts';
+
+/** iOS lists these in its settings only after the app has asked for them once. */
+const PROMPT_FIRST_PERMISSIONS: PermissionName[] = [
+  'foregroundLocation',
+  'notifications',
+];
 
 interface BlockerCardProps {
   permission: PermissionName;
-  /** Replaces the "Open settings" button. */
-  action?: ReactNode;
+  isRefused?: boolean;
 }
 
 /** Says how to grant `permission`, in the words of this platform's settings. */
 export function BlockerCard({
   permission,
-  action,
+  isRefused = false,
 }: BlockerCardProps): JSX.Element {
   const { t } = useTranslation('consent');
-  const { operatingSystem } = useRuntime().device;
+  const { operatingSystem, permissionGateway } = useRuntime().device;
+  const { showPrompts, isPrompting, hasPrompted } = usePermissionPrompts();
+  const { run: openSettings } = useToastAction(() =>
+    permissionGateway.openSettings(permission),
+  );
+  const canPrompt =
+    !isRefused && !hasPrompted && PROMPT_FIRST_PERMISSIONS.includes(permission);
+
   return (
     <Banner
       icon={PERMISSION_ICONS[permission]}
       title={t(`permissions.${permission}.fix`)}
       message={t(`permissions.${permission}.${operatingSystem}`)}
     >
-      {action ?? <OpenSettingsButton permission={permission} />}
+      <ButtonRow>
+        {canPrompt && (
+          <PillButton
+            isCompact
+            label={t('permissions.allow')}
+            isLoading={isPrompting}
+            onPress={showPrompts}
+          />
+        )}
+        <PillButton
+          isCompact
+          variant="inverse"
+          icon={canPrompt ? undefined : Settings}
+          label={t('permissions.openSettings')}
+          onPress={openSettings}
+        />
+      </ButtonRow>
     </Banner>
   );
 }

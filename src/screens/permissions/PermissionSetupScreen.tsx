@@ -20,7 +20,7 @@ export function PermissionSetupScreen({
 }: PermissionSetupScreenProps): JSX.Element {
   const { t } = useTranslation('consent');
   const { blocker } = useTracking();
-  const { showPrompts, hasPrompted } = usePermissionPrompts();
+  const { showPrompts, isPrompting, hasPrompted } = usePermissionPrompts();
   const isReady = blocker === null;
   const stage = isReady ? 'ready' : 'pending';
 
@@ -43,9 +43,10 @@ export function PermissionSetupScreen({
         title={t(`setup.${stage}.title`)}
         message={t(`setup.${stage}.message`)}
       />
-      {hasPrompted && blocker !== null && blocker !== 'consent' && (
-        <BlockerCard permission={blocker} />
-      )}
+      {hasPrompted &&
+        !isPrompting &&
+        blocker !== null &&
+        blocker !== 'consent' && <BlockerCard isRefused permission={blocker} />}
       <PermissionList names={REQUESTABLE_PERMISSIONS} />
     </ScrollScreen>
   );

@@ -8,14 +8,10 @@ import { Section } from '../../components/layout/Section';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useTracking } from '../../hooks/use-tracking';
-import {
-  REQUESTABLE_PERMISSIONS,
-  type PermissionName,
-} from '../../services/device/permission-gateway';
+import type { PermissionName } from '../../services/device/permission-gateway';
 import { useConsentPrompt } from '../consent/use-consent-prompt';
 import { BlockerCard } from './BlockerCard';
 import { PermissionList } from './PermissionList';
-import { usePermissionPrompts } from './use-permission-prompts';
 
 const COMMON_CHECKS = [
   'foregroundLocation',
@@ -29,34 +25,6 @@ const CHECKS = {
   android: [...COMMON_CHECKS, 'batteryUnrestricted'],
   ios: COMMON_CHECKS,
 } as const;
-
-interface PermissionFixProps {
-  permission: PermissionName;
-}
-
-/** Offers the system prompt first, since a permission that was never requested may have no settings entry. */
-function PermissionFix({ permission }: PermissionFixProps): JSX.Element {
-  const { t } = useTranslation('consent');
-  const { showPrompts, isPrompting, hasPrompted } = usePermissionPrompts();
-  const canPrompt =
-    !hasPrompted && REQUESTABLE_PERMISSIONS.some(name => name === permission);
-  return (
-    <BlockerCard
-      permission={permission}
-      action={
-        canPrompt ? (
-          <PillButton
-            isCompact
-            variant="inverse"
-            label={t('permissions.allow')}
-            isLoading={isPrompting}
-            onPress={showPrompts}
-          />
-        ) : undefined
-      }
-    />
-  );
-}
 
 export function TrackingHealthScreen(): JSX.Element {
   const { t } = useTranslation('consent');
@@ -81,7 +49,7 @@ export function TrackingHealthScreen(): JSX.Element {
       );
     }
     return firstFailedCheck ? (
-      <PermissionFix key={firstFailedCheck} permission={firstFailedCheck} />
+      <BlockerCard key={firstFailedCheck} permission={firstFailedCheck} />
     ) : (
       <Banner
         icon={ShieldCheck}

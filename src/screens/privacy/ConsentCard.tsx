@@ -9,13 +9,12 @@ import { PillButton } from '../../components/buttons/PillButton';
 import { Card } from '../../components/cards/Card';
 import { Row } from '../../components/layout/Stack';
 import { ListRow } from '../../components/lists/ListRow';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { TextBlock } from '../../components/text/TextBlock';
 import { useFormatters } from '../../hooks/use-formatters';
-import { useRuntime } from '../../hooks/use-runtime';
 import { useTracking } from '../../hooks/use-tracking';
 import { useConsentPrompt } from '../consent/use-consent-prompt';
 import { ConsentTermsSheet } from './ConsentTermsSheet';
+import { WithdrawButton } from './WithdrawButton';
 
 interface GivenConsentCardProps {
   consent: Consent;
@@ -23,11 +22,8 @@ interface GivenConsentCardProps {
 
 function GivenConsentCard({ consent }: GivenConsentCardProps): JSX.Element {
   const { t } = useTranslation('privacy');
-  const { tracking } = useRuntime();
   const { formatDateOf, formatWorkHours } = useFormatters();
-  const [openSheet, setOpenSheet] = useState<'terms' | 'withdrawal' | null>(
-    null,
-  );
+  const [areTermsOpen, setAreTermsOpen] = useState(false);
   const { terms, version, givenAt } = consent;
 
   return (
@@ -47,30 +43,15 @@ function GivenConsentCard({ consent }: GivenConsentCardProps): JSX.Element {
           hours: formatWorkHours(terms),
           days: terms.retentionDays,
         })}
-        onPress={() => setOpenSheet('terms')}
+        onPress={() => setAreTermsOpen(true)}
       />
-      <PillButton
-        isCompact
-        variant="danger"
-        label={t('withdraw.action')}
-        onPress={() => setOpenSheet('withdrawal')}
-      />
-      {openSheet === 'terms' && (
+      <WithdrawButton />
+      {areTermsOpen && (
         <ConsentTermsSheet
           consent={consent}
-          onClose={() => setOpenSheet(null)}
+          onClose={() => setAreTermsOpen(false)}
         />
       )}
-      <ConfirmSheet
-        isDestructive
-        isVisible={openSheet === 'withdrawal'}
-        icon={ShieldOff}
-        title={t('withdraw.question')}
-        message={t('withdraw.message')}
-        confirmLabel={t('withdraw.confirm')}
-        onConfirm={tracking.withdrawConsent}
-        onClose={() => setOpenSheet(null)}
-      />
     </Card>
   );
 }
@@ -94,6 +75,7 @@ export function ConsentCard(): JSX.Element {
         />
       </Row>
       <PillButton isCompact label={t('consent:review')} onPress={showPrompt} />
+      {consentStatus === 'outdated' && <WithdrawButton />}
     </Card>
   );
 }
