@@ -22,7 +22,7 @@ export interface HostDependencies {
   createGateway: CreateSyncGateway;
 }
 
-export type EngineHost = ReturnType<typeof createEngineHost>;
+export type Change = (context: EngineContext) => Promise<void> | void;
 
 export function createEngineHost({
   device,
@@ -119,11 +119,11 @@ export function createEngineHost({
     snapshot,
 
     /** Runs `change` and then a pass, in the task queue. Resolves to null when no employee is signed in. */
-    runCommand: (change: (context: EngineContext) => void = () => {}) =>
+    runCommand: (change?: Change) =>
       runInOrder(async () => {
         const currentEngine = isDisposed ? null : engine;
         if (currentEngine !== null) {
-          change(currentEngine.context);
+          await change?.(currentEngine.context);
           await currentEngine.reconcile();
         }
         return currentEngine;

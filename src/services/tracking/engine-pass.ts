@@ -17,6 +17,7 @@ import type { EngineContext } from './engine-context';
 import type { StopCause } from './notification-content';
 import { recordFix } from './point-recorder';
 import { updateSession } from './session-lifecycle';
+import type { TrackingBlocker } from './tracking-contract';
 import { getSessionLastPoint } from './user-storage';
 
 export interface PassResult {
@@ -43,6 +44,18 @@ function decide(
     isStationary: isStationary(getSessionLastPoint(storage), profile.settings),
     isQueueFull: storage.queue.isFull(),
   });
+}
+
+export async function readBlocker(
+  context: EngineContext,
+): Promise<TrackingBlocker | null> {
+  const { device } = context;
+  return decide(context, {
+    permissions: await readPermissions(device),
+    now: device.scheduler.getTime(),
+    canShowNotification: true,
+    isRestart: false,
+  }).blocker;
 }
 
 function planOutputs(

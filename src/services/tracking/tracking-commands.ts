@@ -3,7 +3,12 @@ import { DomainError } from '../../../domain/errors';
 import { SECOND_MS } from '../../../domain/time/durations';
 import type { TrackingNotifierEvent } from '../device/notifiers';
 import type { EngineContext } from './engine-context';
-import { createEngineHost, type HostDependencies } from './engine-host';
+import {
+  createEngineHost,
+  type Change,
+  type HostDependencies,
+} from './engine-host';
+import { readBlocker } from './engine-pass';
 import { giveConsent } from './give-consent';
 import type { NotificationActionId } from './notification-content';
 import { removePoints, withdrawConsent } from './restrictions';
@@ -19,8 +24,6 @@ import {
 import type { TrackingService } from './tracking-contract';
 import type { TrackingEngine } from './tracking-engine';
 
-type Change = (context: EngineContext) => void;
-
 /** While the notification offers durations it has no Stop action, so that is brief. */
 const BREAK_MENU_DURATION_MS = 30 * SECOND_MS;
 
@@ -28,8 +31,12 @@ function turnOff({ storage }: EngineContext): void {
   storage.state.update({ isToggleOn: false });
 }
 
-function turnOn({ storage, device }: EngineContext): void {
-  if (!storage.state.get().isToggleOn) {
+async function turnOn(context: EngineContext): Promise<void> {
+  const { storage, device } = context;
+  if (
+    !storage.state.get().isToggleOn &&
+    (await readBlocker(context)) === null
+  ) {
     storage.state.update({
       isToggleOn: true,
       toggledOnAt: device.scheduler.getTime(),
@@ -68,15 +75,15 @@ function isActionId(actionId: string): actionId is NotificationActionId {
   return actionId in NOTIFICATION_ACTIONS;
 }
 
-function applyNotifierEvent(
+async function applyNotifierEvent(
   context: EngineContext,
   event: TrackingNotifierEvent,
-): void {
+): Promise<void> {
   context.breakMenuEndsAt = 0;
   context.outputs.invalidateNotification();
   if (event.type === 'actionPressed' && isActionId(event.actionId)) {
     try {
-      NOTIFICATION_ACTIONS[event.actionId](context);
+      await NOTIFICATION_ACTIONS[event.actionId](context);
     } catch (error) {
       // The shift ended while the notification showed. The pass that follows updates it.
       if (!(error instanceof DomainError)) {
@@ -130,18 +137,7 @@ export function createTrackingCommands(
       await host.runCommand();
     },
 
-    async setToggle(isOn) {
-      if (!isOn) {
-        return runChange(turnOff);
-      }
-      // A pass first, so that the blocker is current.
-      await requireEngine();
-      await runChange(context => {
-        if (host.snapshot.getValue()?.blocker === null) {
-          turnOn(context);
-        }
-      });
-    },
+    setToggle: isOn => runChange(isOn ? turnOn : turnOff),
 
     giveConsent: async () => giveConsent((await requireEngine()).context),
 

@@ -1,0 +1,81 @@
+// One phone's connection to the simulated server, with its faults and a request log.
+import { DomainError } from '../../domain/errors';
+import { observeValue } from '../../src/services/observable';
+import type { CreateSyncGateway } from '../../src/services/sync/sync-gateway';
+import type { SimulatedServer } from './simulated-server';
+
+/** With `responseLost` the server applies the request, and with `hung` it never sees it. */
+export type LinkFault = 'none' | 'unreachable' | 'hung' | 'responseLost';
+
+export interface LoggedRequest {
+  kind: 'batch' | 'record' | 'consent' | 'profile' | 'read';
+  time: number;
+  pointCount: number;
+}
+
+export type SimulatedLink = ReturnType<typeof createSimulatedLink>;
+
+let idCount = 0;
+
+export function createSimulatedLink(
+  server: SimulatedServer,
+  getServerTime: () => number,
+) {
+  const requests: LoggedRequest[] = [];
+  let fault: LinkFault = 'none';
+
+  async function send<Result>(
+    kind: LoggedRequest['kind'],
+    handle: (now: number) => Result,
+    pointCount = 0,
+  ): Promise<Result> {
+    const time = getServerTime();
+    requests.push({ kind, time, pointCount });
+    if (fault === 'hung') {
+      await new Promise(() => {});
+    }
+    if (fault === 'none') {
+      return handle(time);
+    }
+    if (fault === 'responseLost') {
+      await Promise.allSettled([Promise.resolve(time).then(handle)]);
+    }
+    throw new DomainError('unreachable');
+  }
+
+  const createGateway: CreateSyncGateway = ({ id: userId }) => {
+    const listSessions = (workDate: string) =>
+      server
+        .listSessions()
+        .filter(item => item.userId === userId && item.workDate === workDate);
+    return {
+      createId: () => `id${String((idCount += 1)).padStart(18, '0')}`,
+      writeConsent: consent =>
+        send('consent', now => server.writeConsent(consent, now)),
+      writeRecord: record =>
+        send('record', now => server.writeRecord(userId, record, now)),
+      writeBatch: (points, status) =>
+        send(
+          'batch',
+          now => server.writeBatch(points, status, now),
+          points.length,
+        ),
+      readConsent: id =>
+        send('read', () => server.data.consents.get(id) ?? null),
+      readServerTime: () => send('read', now => now),
+      readSessions: workDate => send('read', () => listSessions(workDate)),
+      createSessionSource: workDate => onValue =>
+        observeValue(server.sessions, () => onValue(listSessions(workDate))),
+    };
+  };
+
+  return {
+    createGateway,
+    requests,
+    readProfile: (userId: string) =>
+      send('profile', () => server.readProfile(userId)),
+    setFault: (nextFault: LinkFault) => {
+      fault = nextFault;
+    },
+  };
+}
