@@ -10,8 +10,8 @@ export interface Bounds {
   east: number;
 }
 
-const EARTH_RADIUS_M = 6_371_000;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const EARTH_RADIUS_M = 6_371_000;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export const METRES_PER_DEGREE_LATITUDE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 

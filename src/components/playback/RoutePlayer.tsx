@@ -94,7 +94,7 @@ export function RoutePlayer({
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, minHeight: 140 },
+  map: { flex: 1.2, minHeight: 140 },
   fitButton: { position: 'absolute', top: SPACING.md, right: SPACING.md },
   timeline: { flex: 1 },
 });

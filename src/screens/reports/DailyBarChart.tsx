@@ -18,11 +18,10 @@ interface DailyBarChartProps {
 /** Up to a week, each bar has its value and weekday. Longer ranges label their ends. */
 export function DailyBarChart({ bars }: DailyBarChartProps): JSX.Element {
   const { t } = useTranslation('reports');
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const { formatDate } = useFormatters();
   const maxValue = Math.max(...bars.map(bar => bar.value));
   const isLabelled = bars.length <= MAX_LABELLED_BAR_COUNT;
-  const peakColor = scheme === 'dark' ? colors.textPrimary : colors.accentText;
   const axisBars = isLabelled
     ? bars
     : bars.filter((_, index) => index === 0 || index === bars.length - 1);
@@ -48,7 +47,7 @@ export function DailyBarChart({ bars }: DailyBarChartProps): JSX.Element {
                 {
                   height: value === 0 ? 0 : (MAX_BAR_HEIGHT * value) / maxValue,
                   backgroundColor:
-                    value === maxValue ? peakColor : colors.accent,
+                    value === maxValue ? colors.accentText : colors.accent,
                 },
               ]}
             />

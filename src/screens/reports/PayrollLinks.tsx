@@ -16,7 +16,7 @@ export function PayrollLinks(): JSX.Element {
     <ButtonRow>
       <PillButton
         isCompact
-        variant={itemCount > 0 ? 'inverse' : 'secondary'}
+        variant="secondary"
         icon={Flag}
         label={itemCount > 0 ? `${t('title')} · ${itemCount}` : t('title')}
         onPress={() => navigation.navigate('ReviewQueue')}

@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  date: { width: 80 },
+  date: { width: 84 },
   value: { alignItems: 'flex-end' },
 });

@@ -3,12 +3,9 @@ import Share from 'lucide-react-native/icons/share';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { REPORT_TYPES } from '../../../domain/reports/report';
 import { PillButton } from '../../components/buttons/PillButton';
 import { RangeChips } from '../../components/calendars/RangeChips';
 import { QueryState } from '../../components/feedback/QueryState';
-import { Chip } from '../../components/inputs/Chip';
-import { ChipRow } from '../../components/inputs/ChipRow';
 import { Screen } from '../../components/layout/Screen';
 import { Column } from '../../components/layout/Stack';
 import { TitleHeader } from '../../components/layout/TitleHeader';
@@ -17,6 +14,7 @@ import { PayrollLinks } from './PayrollLinks';
 import { ReportOverview } from './ReportOverview';
 import { ReportRowItem } from './ReportRowItem';
 import { ReportScopeField } from './ReportScopeField';
+import { ReportTypeTabs } from './ReportTypeTabs';
 import { useReport } from './use-report';
 
 const SKELETON_HEIGHTS = [200, 44, 44, 44];
@@ -52,19 +50,11 @@ export function ReportsScreen(): JSX.Element {
         ListHeaderComponent={
           <Column gap="sm">
             <PayrollLinks />
-            <Column style={styles.chipRows}>
-              <ChipRow isInsideGutters label={t('typeLabel')}>
-                {REPORT_TYPES.map(type => (
-                  <Chip
-                    key={type}
-                    label={t(`type.${type}`)}
-                    isSelected={type === request.type}
-                    onPress={() => updateRequest({ type })}
-                  />
-                ))}
-              </ChipRow>
-              <RangeChips value={request} onChange={updateRequest} />
-            </Column>
+            <ReportTypeTabs
+              value={request.type}
+              onChange={type => updateRequest({ type })}
+            />
+            <RangeChips value={request} onChange={updateRequest} />
             <ReportScopeField scope={request} onChange={updateRequest} />
             <QueryState query={query} skeletonHeights={SKELETON_HEIGHTS}>
               {data => <ReportOverview report={data} />}
@@ -78,5 +68,4 @@ export function ReportsScreen(): JSX.Element {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  chipRows: { gap: 0 },
 });

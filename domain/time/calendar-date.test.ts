@@ -1,0 +1,30 @@
+import {
+  addDays,
+  getMonthRange,
+  getWeekRange,
+  listDates,
+} from './calendar-date';
+
+test('adding days crosses a leap day', () => {
+  expect(addDays('2028-02-28', 2)).toBe('2028-03-01');
+});
+
+test('a Sunday belongs to the week that began on the Monday before', () => {
+  expect(getWeekRange('2027-01-10')).toEqual({
+    startDate: '2027-01-04',
+    endDate: '2027-01-10',
+  });
+});
+
+test('the month before the 31st of March is all of February', () => {
+  expect(getMonthRange('2027-03-31', -1)).toEqual({
+    startDate: '2027-02-01',
+    endDate: '2027-02-28',
+  });
+});
+
+test('a reversed range has no dates', () => {
+  expect(listDates({ startDate: '2027-01-10', endDate: '2027-01-01' })).toEqual(
+    [],
+  );
+});
