@@ -29,9 +29,9 @@ afterEach(() => {
 afterAll(closeConnections);
 
 async function connectPhone({ employee, addConsent }: IngestionFixture) {
-  const { firestoreLite } = await signInClient(employee);
+  const firebase = await signInClient(employee);
   const consent = await addConsent(employee);
-  return { firestore: firestoreLite, user: employee, consent };
+  return { firebase, user: employee, consent };
 }
 
 describe('through the rules and the deployed trigger', () => {

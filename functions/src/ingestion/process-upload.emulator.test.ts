@@ -178,13 +178,11 @@ describe('points outside work hours', () => {
 describe('malformed documents', () => {
   test('a malformed point is skipped', async () => {
     const day = await createIngestionFixture();
-    await day.pointCollection
-      .withConverter(null)
-      .add({
-        workDate: MONDAY,
-        ts: new Date(parseTime('09:00')),
-        lat: 'north',
-      });
+    await day.pointCollection.withConverter(null).add({
+      workDate: MONDAY,
+      ts: new Date(parseTime('09:00')),
+      lat: 'north',
+    });
     await day.upload(buildPoints('09:01', [0, 100]));
 
     expect((await day.readAttendance())?.clockIn).toBe(parseTime('09:01'));
