@@ -1,20 +1,20 @@
-import type { AttendanceDay } from './attendance-day';
+import type { DailyAttendance } from './daily-attendance';
 
 export interface AttendanceTotals {
-  dayCounts: Record<AttendanceDay['status'], number>;
+  dayCounts: Record<DailyAttendance['status'], number>;
   workedMs: number;
   distanceKm: number;
 }
 
 /** A shift in progress with nothing recorded is not yet an absence. */
 export function isAwaitingClockIn(
-  day: Pick<AttendanceDay, 'status' | 'isInProgress'>,
+  day: Pick<DailyAttendance, 'status' | 'isInProgress'>,
 ): boolean {
   return day.isInProgress && day.status === 'absent';
 }
 
 export function sumAttendanceDays(
-  days: readonly AttendanceDay[],
+  days: readonly DailyAttendance[],
 ): AttendanceTotals {
   const totals: AttendanceTotals = {
     dayCounts: { present: 0, partial: 0, absent: 0, holiday: 0, leave: 0 },

@@ -16,7 +16,7 @@ import {
   type ScheduledDay,
 } from '../time/work-schedule';
 import { findApprovedPeriod } from './approved-periods';
-import type { AttendanceDay } from './attendance-day';
+import type { DailyAttendance } from './daily-attendance';
 import { deriveMeasuredValues, getCurrentFigures } from './derive-figures';
 
 export interface AttendanceDaysInput {
@@ -39,7 +39,7 @@ type ShiftPhase = 'upcoming' | 'inProgress' | 'finished';
  */
 export function listAttendanceDays(
   input: AttendanceDaysInput,
-): AttendanceDay[] {
+): DailyAttendance[] {
   const { organisation, user, records, range, now } = input;
   const today = toLocalDate(now, organisation.timeZone);
   const yesterday = addDays(today, -1);
@@ -93,7 +93,7 @@ function getShiftPhase(
 }
 
 type DayFigures = Omit<
-  AttendanceDay,
+  DailyAttendance,
   | 'userId'
   | 'date'
   | 'teamId'
@@ -150,7 +150,7 @@ interface DayParts {
 function buildDay(
   input: AttendanceDaysInput,
   { date, scheduled, figures, phase }: DayParts,
-): AttendanceDay {
+): DailyAttendance {
   const { kind } = scheduled;
   const membership = kind === 'notMember' ? undefined : scheduled.membership;
   return {

@@ -1,4 +1,4 @@
-import type { AttendanceDay } from '../attendance/attendance-day';
+import type { DailyAttendance } from '../attendance/daily-attendance';
 import { toLocalTime } from '../time/time-zone';
 import { sortByDate, type EmployeeDays } from './employee-days';
 import type { DayRow } from './report';
@@ -6,7 +6,7 @@ import type { DayRow } from './report';
 /** A holiday is not a work day. Distance still lists one that has distance, because that is paid. */
 function hasDayRow(
   type: 'attendance' | 'distance',
-  day: AttendanceDay,
+  day: DailyAttendance,
 ): boolean {
   return (
     day.status !== 'holiday' || (type === 'distance' && day.distanceKm > 0)

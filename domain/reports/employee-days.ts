@@ -1,10 +1,10 @@
-import type { AttendanceDay } from '../attendance/attendance-day';
+import type { DailyAttendance } from '../attendance/daily-attendance';
 import type { User } from '../schemas/user';
 
 /** One person's days of a report, oldest first. */
 export interface EmployeeDays {
   user: Pick<User, 'id' | 'name' | 'email'>;
-  days: AttendanceDay[];
+  days: DailyAttendance[];
 }
 
 /** The sort is stable, so rows that are in name order stay so within each date. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { AttendanceDay } from '../../domain/attendance/attendance-day';
+import type { DailyAttendance } from '../../domain/attendance/daily-attendance';
 import type { Correction, DayValues } from '../../domain/schemas/attendance';
 import { useFormatters } from './use-formatters';
 
@@ -34,7 +34,7 @@ export function useAttendanceText() {
 
   return {
     /** "09:01–16:58", "From 09:02", or why there are no times. */
-    describeTimes(day: AttendanceDay): string {
+    describeTimes(day: DailyAttendance): string {
       if (day.clockIn === null) {
         return (
           day.note || t(day.isInProgress ? 'notClockedIn' : 'nothingRecorded')
@@ -46,7 +46,7 @@ export function useAttendanceText() {
     },
 
     /** Each figure, with its measured value where a correction changed it. */
-    listFigures: (day: AttendanceDay) =>
+    listFigures: (day: DailyAttendance) =>
       FIGURE_NAMES.map(name => ({
         label: t(FIGURE_LABEL_KEYS[name]),
         value: formatFigure(day, name),

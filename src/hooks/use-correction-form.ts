@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { requestSchemas } from '../../domain/api/requests';
-import type { AttendanceDay } from '../../domain/attendance/attendance-day';
+import type { DailyAttendance } from '../../domain/attendance/daily-attendance';
 import { convertFromKm, convertToKm } from '../../domain/distance-unit';
 import type { DistanceUnit } from '../../domain/schemas/settings';
 import { parseDecimal } from '../../domain/typed-decimal';
@@ -44,7 +44,7 @@ function createFormSchema(
 }
 
 /** An employee's form sends a request; an admin's edits the day directly. */
-export function useCorrectionForm(day: AttendanceDay) {
+export function useCorrectionForm(day: DailyAttendance) {
   const isAdmin = useProfile().user.role === 'admin';
   const { formatTime, distanceUnit } = useFormatters();
   const [requestCorrection] = useRequestCorrectionMutation();

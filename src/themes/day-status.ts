@@ -1,9 +1,9 @@
-import type { AttendanceDay } from '../../domain/attendance/attendance-day';
+import type { DailyAttendance } from '../../domain/attendance/daily-attendance';
 import type { Correction } from '../../domain/schemas/attendance';
 import type { Tone } from './tokens';
 
 /** What screens show for a day. A shift that is still running has no verdict yet. */
-export type DayStatus = AttendanceDay['status'] | 'inProgress';
+export type DayStatus = DailyAttendance['status'] | 'inProgress';
 
 export const DAY_STATUS_TONES: Record<DayStatus, Tone> = {
   present: 'accent',
@@ -18,7 +18,7 @@ export function getDayStatus({
   status,
   isInProgress,
   timeOff = null,
-}: Pick<AttendanceDay, 'status' | 'isInProgress'> & {
+}: Pick<DailyAttendance, 'status' | 'isInProgress'> & {
   timeOff?: 'holiday' | 'leave' | null;
 }): DayStatus {
   return timeOff ?? (isInProgress ? 'inProgress' : status);

@@ -1,4 +1,4 @@
-import type { AttendanceDay } from '../../../domain/attendance/attendance-day';
+import type { DailyAttendance } from '../../../domain/attendance/daily-attendance';
 import {
   listAttendanceDays,
   type AttendanceDaysInput,
@@ -26,7 +26,10 @@ export async function readEmployeeDays(
   assertRowLimit(context, revisions);
 
   const collection = getCollection(scope.firestore, 'Attendance');
-  const employees = users.map(user => ({ user, days: [] as AttendanceDay[] }));
+  const employees = users.map(user => ({
+    user,
+    days: [] as DailyAttendance[],
+  }));
   for (const range of listPageRanges(context)) {
     const recordsByUser = await readGroups(
       listReportQueries(context, collection, 'date', range),
@@ -59,7 +62,7 @@ function assertRowLimit(context: ReportContext, revisions: Revisions): void {
 function listDays(
   { organisation, request, now }: ReportContext,
   input: Omit<AttendanceDaysInput, 'organisation' | 'now'>,
-): AttendanceDay[] {
+): DailyAttendance[] {
   return listAttendanceDays({ ...input, organisation, now }).filter(day =>
     isInRequestedTeam(request, day.teamId),
   );

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AttendanceDay } from '../../../domain/attendance/attendance-day';
+import type { DailyAttendance } from '../../../domain/attendance/daily-attendance';
 import { useFormatters } from '../../hooks/use-formatters';
 import { DAY_STATUS_TONES, getDayStatus } from '../../themes/day-status';
 import { useTheme } from '../../themes/use-theme';
@@ -9,7 +9,7 @@ import { DayStatusSymbol } from './DayStatusSymbol';
 
 interface AttendanceDayCellProps {
   date: string;
-  day: AttendanceDay | undefined;
+  day: DailyAttendance | undefined;
   isToday: boolean;
   onPress: () => void;
 }

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { AttendanceDay } from '../../../domain/attendance/attendance-day';
+import type { DailyAttendance } from '../../../domain/attendance/daily-attendance';
 import { useAttendanceText } from '../../hooks/use-attendance-text';
 import { useFormatters } from '../../hooks/use-formatters';
 import { DAY_STATUS_TONES, getDayStatus } from '../../themes/day-status';
@@ -17,7 +17,7 @@ import { COMPACT_FONT_SCALE, Typography } from '../text/Typography';
 import { DayStatusBadge } from './DayStatusBadge';
 
 interface AttendanceDayItemProps {
-  day: AttendanceDay;
+  day: DailyAttendance;
   isToday: boolean;
   onPress: () => void;
 }

@@ -5,7 +5,7 @@ import type { Correction } from '../../../domain/schemas/attendance';
 import { useDecideCorrectionMutation } from '../../redux/endpoints/attendance-endpoints';
 import { ButtonRow } from '../buttons/ButtonRow';
 import { PillButton } from '../buttons/PillButton';
-import { useToast, useToastAction } from '../feedback/use-toast';
+import { useToast, useToastAction } from '../../hooks/use-toast';
 import { TextField } from '../inputs/TextField';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 

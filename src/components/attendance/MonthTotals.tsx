@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { AttendanceDay } from '../../../domain/attendance/attendance-day';
+import type { DailyAttendance } from '../../../domain/attendance/daily-attendance';
 import { sumAttendanceDays } from '../../../domain/attendance/attendance-totals';
 import { useFormatters } from '../../hooks/use-formatters';
 import { SPACING } from '../../themes/tokens';
@@ -13,7 +13,7 @@ import { DayStatusSymbol } from './DayStatusSymbol';
 const COUNTED_STATUSES = ['present', 'partial', 'absent'] as const;
 
 interface MonthTotalsProps {
-  days: readonly AttendanceDay[];
+  days: readonly DailyAttendance[];
 }
 
 export function MonthTotals({ days }: MonthTotalsProps): JSX.Element {

@@ -5,10 +5,9 @@ import type { JSX, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useErrorText } from '../../hooks/use-error-text';
-import { toFailure } from '../../services/firebase/failures';
 import { SPACING } from '../../themes/tokens';
 import { PillButton } from '../buttons/PillButton';
-import { isConnectionReason } from './connection-reason';
+import { getFailureKind } from '../../services/firebase/connection-reason';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
@@ -34,14 +33,6 @@ const FAILURE_APPEARANCES = {
   forbidden: { icon: Lock, tone: 'danger' },
   error: { icon: TriangleAlert, tone: 'warning' },
 } as const;
-
-function getFailureKind(error: unknown): keyof typeof FAILURE_APPEARANCES {
-  const { reason } = toFailure(error);
-  if (isConnectionReason(reason)) {
-    return 'offline';
-  }
-  return reason === 'forbidden' ? 'forbidden' : 'error';
-}
 
 /** Shows `children` once there is data, and otherwise why there is none. */
 export function QueryState<Data>({

@@ -9,7 +9,7 @@ import { useTheme } from '../../themes/use-theme';
 import { IconCircle } from '../badges/IconCircle';
 import { Row } from '../layout/Stack';
 import { Typography } from '../text/Typography';
-import { ToastContext, type ToastControls } from './use-toast';
+import { ToastContext, type ToastControls } from '../../hooks/use-toast';
 
 const TOAST_DURATION_MS = 5_000;
 

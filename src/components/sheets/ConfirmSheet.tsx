@@ -3,7 +3,7 @@ import { useState, type JSX, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../buttons/ButtonRow';
 import { PillButton } from '../buttons/PillButton';
-import { useAsyncAction } from '../buttons/use-async-action';
+import { useAsyncAction } from '../../hooks/use-async-action';
 import { InlineError } from '../feedback/InlineError';
 import { Typography } from '../text/Typography';
 import { ModalSheet } from './ModalSheet';

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type JSX, type ReactNode } from 'react';
 import { PillButton } from '../buttons/PillButton';
 import { InlineError } from '../feedback/InlineError';
-import { useFormSubmit } from '../forms/use-form-submit';
+import { useFormSubmit } from '../../hooks/use-form-submit';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { ModalSheet } from './ModalSheet';
 

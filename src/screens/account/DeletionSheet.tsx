@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { PillButton } from '../../components/buttons/PillButton';
 import { InlineError } from '../../components/feedback/InlineError';
-import type { FormSubmit } from '../../components/forms/use-form-submit';
+import type { FormSubmit } from '../../hooks/use-form-submit';
 import { ModalSheet } from '../../components/sheets/ModalSheet';
 
 interface DeletionSheetProps {

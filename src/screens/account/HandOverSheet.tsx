@@ -2,7 +2,7 @@ import UserCog from 'lucide-react-native/icons/user-cog';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../../domain/schemas/user';
-import { useToast } from '../../components/feedback/use-toast';
+import { useToast } from '../../hooks/use-toast';
 import { SelectField } from '../../components/inputs/SelectField';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { OptionPickerSheet } from '../../components/sheets/OptionPickerSheet';

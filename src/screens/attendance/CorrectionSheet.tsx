@@ -2,14 +2,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type JSX } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { AttendanceDay } from '../../../domain/attendance/attendance-day';
+import type { DailyAttendance } from '../../../domain/attendance/daily-attendance';
 import { getTeamHours } from '../../../domain/time/work-schedule';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { PillButton } from '../../components/buttons/PillButton';
 import { InlineError } from '../../components/feedback/InlineError';
-import { useToast } from '../../components/feedback/use-toast';
+import { useToast } from '../../hooks/use-toast';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { useFormSubmit } from '../../components/forms/use-form-submit';
+import { useFormSubmit } from '../../hooks/use-form-submit';
 import { TimeField } from '../../components/inputs/TimeField';
 import { DiscardChangesSheet } from '../../components/sheets/DiscardChangesSheet';
 import { ModalSheet } from '../../components/sheets/ModalSheet';
@@ -24,7 +24,7 @@ const TIME_FIELDS = [
 ] as const;
 
 interface CorrectionSheetProps {
-  day: AttendanceDay;
+  day: DailyAttendance;
   onClose: () => void;
 }
 

@@ -5,10 +5,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Route from 'lucide-react-native/icons/route';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AttendanceDay } from '../../../domain/attendance/attendance-day';
+import type { DailyAttendance } from '../../../domain/attendance/daily-attendance';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Notice } from '../../components/feedback/Notice';
-import { useToast, useToastAction } from '../../components/feedback/use-toast';
+import { useToast, useToastAction } from '../../hooks/use-toast';
 import { Column } from '../../components/layout/Stack';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
@@ -17,7 +17,7 @@ import { useMarkDayReviewedMutation } from '../../redux/endpoints/attendance-end
 import { CorrectionSheet } from './CorrectionSheet';
 
 interface DayActionsProps {
-  day: AttendanceDay;
+  day: DailyAttendance;
   hasPendingRequest: boolean;
 }
 

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { AttendanceDay } from '../../../domain/attendance/attendance-day';
+import type { DailyAttendance } from '../../../domain/attendance/daily-attendance';
 import { DayStatusBadge } from '../../components/attendance/DayStatusBadge';
 import { Card } from '../../components/cards/Card';
 import { Row } from '../../components/layout/Stack';
@@ -13,7 +13,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { getDayStatus } from '../../themes/day-status';
 
 interface DayFiguresCardProps {
-  day: AttendanceDay;
+  day: DailyAttendance;
 }
 
 export function DayFiguresCard({ day }: DayFiguresCardProps): JSX.Element {

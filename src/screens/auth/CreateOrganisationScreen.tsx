@@ -13,7 +13,7 @@ import { PillButton } from '../../components/buttons/PillButton';
 import { Card } from '../../components/cards/Card';
 import { InlineError } from '../../components/feedback/InlineError';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { useFormSubmit } from '../../components/forms/use-form-submit';
+import { useFormSubmit } from '../../hooks/use-form-submit';
 import { useUnsavedChangesGuard } from '../../components/forms/use-unsaved-changes-guard';
 import { WorkHoursEditor } from '../../components/inputs/WorkHoursEditor';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';

@@ -7,7 +7,7 @@ import { requestSchemas } from '../../../domain/api/requests';
 import { PillButton } from '../../components/buttons/PillButton';
 import { InlineError } from '../../components/feedback/InlineError';
 import { Notice } from '../../components/feedback/Notice';
-import { useFormSubmit } from '../../components/forms/use-form-submit';
+import { useFormSubmit } from '../../hooks/use-form-submit';
 import { useUnsavedChangesGuard } from '../../components/forms/use-unsaved-changes-guard';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { StackHeader } from '../../components/layout/StackHeader';

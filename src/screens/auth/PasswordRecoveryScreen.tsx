@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { InlineError } from '../../components/feedback/InlineError';
 import { EMAIL_FIELD } from '../../components/forms/field-presets';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { useFormSubmit } from '../../components/forms/use-form-submit';
+import { useFormSubmit } from '../../hooks/use-form-submit';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { Typography } from '../../components/text/Typography';

@@ -9,7 +9,7 @@ import { DomainError } from '../../../domain/errors';
 import { Logo } from '../../components/brand/Logo';
 import { MapArtwork } from '../../components/brand/MapArtwork';
 import { PillButton } from '../../components/buttons/PillButton';
-import { isConnectionReason } from '../../components/feedback/connection-reason';
+import { isConnectionReason } from '../../services/firebase/connection-reason';
 import { InlineError } from '../../components/feedback/InlineError';
 import {
   EMAIL_FIELD,
@@ -17,7 +17,7 @@ import {
   PASSWORD_FIELD,
 } from '../../components/forms/field-presets';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { useFormSubmit } from '../../components/forms/use-form-submit';
+import { useFormSubmit } from '../../hooks/use-form-submit';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { Column, Row } from '../../components/layout/Stack';
 import { Divider } from '../../components/lists/Divider';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getCurrentTerms } from '../../../domain/consent/consent-status';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { PillButton } from '../../components/buttons/PillButton';
-import { useAsyncAction } from '../../components/buttons/use-async-action';
+import { useAsyncAction } from '../../hooks/use-async-action';
 import { InlineError } from '../../components/feedback/InlineError';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { Column } from '../../components/layout/Stack';

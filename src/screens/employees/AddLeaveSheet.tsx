@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { requestSchemas } from '../../../domain/api/requests';
 import type { User } from '../../../domain/schemas/user';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { useFormSubmit } from '../../components/forms/use-form-submit';
+import { useFormSubmit } from '../../hooks/use-form-submit';
 import { DateField } from '../../components/inputs/DateField';
 import { FormSheet } from '../../components/sheets/FormSheet';
 import { useToday } from '../../hooks/use-now';

@@ -13,7 +13,7 @@ import {
   type MemberAction,
 } from '../../../domain/admin/members';
 import type { User } from '../../../domain/schemas/user';
-import { useToast } from '../../components/feedback/use-toast';
+import { useToast } from '../../hooks/use-toast';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';

@@ -7,7 +7,7 @@ import type { User } from '../../../domain/schemas/user';
 import { getTeamHours } from '../../../domain/time/work-schedule';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryState } from '../../components/feedback/QueryState';
-import { useToast } from '../../components/feedback/use-toast';
+import { useToast } from '../../hooks/use-toast';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { Typography } from '../../components/text/Typography';
 import { useFormatters } from '../../hooks/use-formatters';

@@ -2,7 +2,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MINUTE_MS } from '../../../domain/time/durations';
-import { useToastAction } from '../../components/feedback/use-toast';
+import { useToastAction } from '../../hooks/use-toast';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { ModalSheet } from '../../components/sheets/ModalSheet';

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Banner } from '../../components/feedback/Banner';
 import { Notice } from '../../components/feedback/Notice';
-import { useToastAction } from '../../components/feedback/use-toast';
+import { useToastAction } from '../../hooks/use-toast';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useTracking } from '../../hooks/use-tracking';

@@ -8,7 +8,7 @@ import { IconCircle } from '../../components/badges/IconCircle';
 import { MOTION_APPEARANCES } from '../../components/badges/motion-status';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Card } from '../../components/cards/Card';
-import { useToastAction } from '../../components/feedback/use-toast';
+import { useToastAction } from '../../hooks/use-toast';
 import { Row } from '../../components/layout/Stack';
 import { TextBlock } from '../../components/text/TextBlock';
 import { useRuntime } from '../../hooks/use-runtime';

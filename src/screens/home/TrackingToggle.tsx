@@ -4,7 +4,7 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/buttons/Touchable';
-import { useToast } from '../../components/feedback/use-toast';
+import { useToast } from '../../hooks/use-toast';
 import { Typography } from '../../components/text/Typography';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useTracking } from '../../hooks/use-tracking';

@@ -4,7 +4,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast, useToastAction } from '../../components/feedback/use-toast';
+import { useToast, useToastAction } from '../../hooks/use-toast';
 import { Row } from '../../components/layout/Stack';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useRuntime } from '../../hooks/use-runtime';

@@ -15,7 +15,7 @@ import { LIMITS } from '../../../domain/limits';
 import { formatInviteCode, type Invite } from '../../../domain/schemas/invite';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { PillButton } from '../../components/buttons/PillButton';
-import { useAsyncAction } from '../../components/buttons/use-async-action';
+import { useAsyncAction } from '../../hooks/use-async-action';
 import { InlineError } from '../../components/feedback/InlineError';
 import { Notice } from '../../components/feedback/Notice';
 import { InviteCodeCells } from '../../components/inputs/InviteCodeCells';

@@ -8,7 +8,7 @@ import { requestSchemas } from '../../../domain/api/requests';
 import { LIMITS } from '../../../domain/limits';
 import { EMAIL_FIELD } from '../../components/forms/field-presets';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { useFormSubmit } from '../../components/forms/use-form-submit';
+import { useFormSubmit } from '../../hooks/use-form-submit';
 import { FormSheet } from '../../components/sheets/FormSheet';
 import { useLanguage } from '../../hooks/use-language';
 import {

@@ -6,7 +6,7 @@ import type { Invite } from '../../../domain/schemas/invite';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { PillButton } from '../../components/buttons/PillButton';
 import { InlineError } from '../../components/feedback/InlineError';
-import { useToast } from '../../components/feedback/use-toast';
+import { useToast } from '../../hooks/use-toast';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useLanguage } from '../../hooks/use-language';
 import {

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { Team } from '../../../domain/schemas/organisation';
 import { getTeamHours } from '../../../domain/time/work-schedule';
 import { InlineError } from '../../components/feedback/InlineError';
-import { useToast } from '../../components/feedback/use-toast';
+import { useToast } from '../../hooks/use-toast';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';

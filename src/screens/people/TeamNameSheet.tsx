@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { requestSchemas } from '../../../domain/api/requests';
 import type { Team } from '../../../domain/schemas/organisation';
-import { useToast } from '../../components/feedback/use-toast';
+import { useToast } from '../../hooks/use-toast';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { useFormSubmit } from '../../components/forms/use-form-submit';
+import { useFormSubmit } from '../../hooks/use-form-submit';
 import { FormSheet } from '../../components/sheets/FormSheet';
 import {
   useCreateTeamMutation,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Banner } from '../../components/feedback/Banner';
-import { useToastAction } from '../../components/feedback/use-toast';
+import { useToastAction } from '../../hooks/use-toast';
 import { useRuntime } from '../../hooks/use-runtime';
 import type { PermissionName } from '../../services/device/permission-gateway';
 import { PERMISSION_ICONS } from './permission-checks';

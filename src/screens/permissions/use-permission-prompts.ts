@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useToastAction } from '../../components/feedback/use-toast';
+import { useToastAction } from '../../hooks/use-toast';
 import { useRuntime } from '../../hooks/use-runtime';
 import { REQUESTABLE_PERMISSIONS } from '../../services/device/permission-gateway';
 

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
-import { useToast } from '../../components/feedback/use-toast';
+import { useToast } from '../../hooks/use-toast';
 import { ListRow } from '../../components/lists/ListRow';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useRuntime } from '../../hooks/use-runtime';

@@ -1,5 +1,5 @@
-import type { AsyncAction } from '../../components/buttons/use-async-action';
-import { useToastAction } from '../../components/feedback/use-toast';
+import type { AsyncAction } from '../../hooks/use-async-action';
+import { useToastAction } from '../../hooks/use-toast';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useExportPersonalDataMutation } from '../../redux/endpoints/privacy-endpoints';
 

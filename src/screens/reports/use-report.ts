@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { CallableRequest } from '../../../domain/api/requests';
 import { getPresetRange } from '../../../domain/reports/range-presets';
-import { useToastAction } from '../../components/feedback/use-toast';
+import { useToastAction } from '../../hooks/use-toast';
 import { useToday } from '../../hooks/use-now';
 import { useRuntime } from '../../hooks/use-runtime';
 import {

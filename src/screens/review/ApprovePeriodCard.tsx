@@ -8,7 +8,7 @@ import { PillButton } from '../../components/buttons/PillButton';
 import { RangeChips } from '../../components/calendars/RangeChips';
 import { Card } from '../../components/cards/Card';
 import { Notice } from '../../components/feedback/Notice';
-import { useToast } from '../../components/feedback/use-toast';
+import { useToast } from '../../hooks/use-toast';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { TextBlock } from '../../components/text/TextBlock';
 import { Row } from '../../components/layout/Stack';

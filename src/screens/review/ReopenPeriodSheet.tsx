@@ -3,7 +3,7 @@ import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../domain/limits';
 import type { ApprovedPeriod } from '../../../domain/schemas/organisation';
-import { useToast } from '../../components/feedback/use-toast';
+import { useToast } from '../../hooks/use-toast';
 import { TextField } from '../../components/inputs/TextField';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useFormatters } from '../../hooks/use-formatters';

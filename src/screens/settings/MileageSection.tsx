@@ -16,7 +16,7 @@ import { Row } from '../../components/layout/Stack';
 import { Typography } from '../../components/text/Typography';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useProfile } from '../../hooks/use-profile';
-import type { SettingsForm } from './use-settings-form';
+import type { SettingsForm } from '../../hooks/use-settings-form';
 
 const EXAMPLE_DISTANCE = 100;
 

@@ -5,7 +5,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { splitHolidays } from '../../../domain/admin/holidays';
-import { useToast } from '../../components/feedback/use-toast';
+import { useToast } from '../../hooks/use-toast';
 import { Section } from '../../components/layout/Section';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';

@@ -18,7 +18,7 @@ import {
   TrackingSection,
   WorkHoursSection,
 } from './TermsSections';
-import { useSettingsForm } from './use-settings-form';
+import { useSettingsForm } from '../../hooks/use-settings-form';
 import { WarningNotices } from './WarningNotices';
 
 interface SettingsScreenProps {

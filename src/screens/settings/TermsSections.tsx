@@ -15,7 +15,7 @@ import { Typography } from '../../components/text/Typography';
 import { useProfile } from '../../hooks/use-profile';
 import type { SettingsWarning } from '../../hooks/use-settings-warnings';
 import { useTheme } from '../../themes/use-theme';
-import type { SettingsForm } from './use-settings-form';
+import type { SettingsForm } from '../../hooks/use-settings-form';
 import { WarningNotices } from './WarningNotices';
 
 const SLIDER_STEPS = {

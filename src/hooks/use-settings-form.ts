@@ -6,16 +6,16 @@ import {
   settingsFormSchema,
   toSettingsFormValues,
   type SettingsFormValues,
-} from '../../../domain/admin/form-schemas';
-import type { EditableSettings } from '../../../domain/schemas/settings';
-import { useToast } from '../../components/feedback/use-toast';
-import { useFormSubmit } from '../../components/forms/use-form-submit';
-import { useProfile } from '../../hooks/use-profile';
+} from '../../domain/admin/form-schemas';
+import type { EditableSettings } from '../../domain/schemas/settings';
+import { useToast } from './use-toast';
+import { useFormSubmit } from './use-form-submit';
+import { useProfile } from './use-profile';
 import {
   useSettingsWarnings,
   type SettingsWarning,
-} from '../../hooks/use-settings-warnings';
-import { useUpdateSettingsMutation } from '../../redux/endpoints/settings-endpoints';
+} from './use-settings-warnings';
+import { useUpdateSettingsMutation } from '../redux/endpoints/settings-endpoints';
 
 export type SettingsForm = UseFormReturn<
   SettingsFormValues,

@@ -4,8 +4,8 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { toFailure } from '../../services/firebase/failures';
-import { useAsyncAction } from '../buttons/use-async-action';
+import { toFailure } from '../services/firebase/failures';
+import { useAsyncAction } from './use-async-action';
 
 export interface FormSubmit {
   submit: () => void;

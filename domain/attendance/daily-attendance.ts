@@ -6,7 +6,7 @@ import type {
 } from '../schemas/attendance';
 
 /** One person's day as calendars and reports show it. */
-export interface AttendanceDay {
+export interface DailyAttendance {
   userId: string;
   date: string;
   teamId: string | null;

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { useAsyncAction, type AsyncAction } from '../buttons/use-async-action';
+import { useAsyncAction, type AsyncAction } from './use-async-action';
 
 export interface ToastControls {
   showToast: (message: string, tone?: 'accent' | 'warning' | 'danger') => void;
