@@ -76,7 +76,7 @@ export function markFlagsReviewed(
   };
 }
 
-export function getLatestInputs(record: Attendance): AttendanceInputs {
+function getLatestInputs(record: Attendance): AttendanceInputs {
   return record.deferredInputs ?? record.inputs;
 }
 
