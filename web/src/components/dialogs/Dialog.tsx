@@ -1,0 +1,56 @@
+import { Modal, Stack, Text, type ModalProps } from '@mantine/core';
+import { useEffect, useState, type JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export interface DialogProps extends Pick<
+  ModalProps,
+  'size' | 'closeOnEscape' | 'onClose' | 'children'
+> {
+  title: string;
+  message?: string;
+}
+
+/** The focused element, or its menu's button, because a menu item is gone by the time the dialog closes. */
+function findOpener(): Element | null {
+  const { activeElement } = document;
+  const menuButtonId = activeElement
+    ?.closest('[role=menu]')
+    ?.getAttribute('aria-labelledby');
+  return menuButtonId ? document.getElementById(menuButtonId) : activeElement;
+}
+
+/** Open for as long as it is mounted. Focus then returns to the control that opened it. */
+export function Dialog({
+  message,
+  children,
+  ...modalProps
+}: DialogProps): JSX.Element {
+  const { t } = useTranslation();
+  const [opener] = useState(findOpener);
+  useEffect(
+    () => () => {
+      if (opener instanceof HTMLElement) {
+        opener.focus();
+      }
+    },
+    [opener],
+  );
+
+  return (
+    <Modal
+      opened
+      size={480}
+      closeButtonProps={{ 'aria-label': t('close') }}
+      {...modalProps}
+    >
+      <Stack>
+        {message && (
+          <Text c="dimmed" style={{ overflowWrap: 'anywhere' }}>
+            {message}
+          </Text>
+        )}
+        {children}
+      </Stack>
+    </Modal>
+  );
+}

@@ -1,0 +1,21 @@
+import type { JSX } from 'react';
+import { NavLink } from 'react-router';
+import classes from './TabLinks.module.css';
+
+interface TabLinksProps {
+  label: string;
+  links: { path: string; label: string }[];
+}
+
+/** Tabs that each have their own URL. */
+export function TabLinks({ label, links }: TabLinksProps): JSX.Element {
+  return (
+    <nav aria-label={label} className={classes.tabs}>
+      {links.map(link => (
+        <NavLink key={link.path} to={link.path} className={classes.tab}>
+          {link.label}
+        </NavLink>
+      ))}
+    </nav>
+  );
+}

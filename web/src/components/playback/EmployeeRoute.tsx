@@ -1,0 +1,6 @@
+import type { JSX } from 'react';
+import type { User } from '../../../../domain/schemas/user';
+
+export function EmployeeRoute({ member }: { member: User }): JSX.Element {
+  return <p>{member.name}</p>;
+}
