@@ -7,9 +7,7 @@ import { EMULATOR_ADDRESSES } from '../emulators/emulator-config';
  * `cutRequest` forwards the start of a request and closes. `loseResponse`
  * forwards all of it and closes when the answer comes. `hang` forwards nothing.
  */
-export type ProxyFault = 'none' | 'cutRequest' | 'loseResponse' | 'hang';
-
-export type FaultProxy = Awaited<ReturnType<typeof startFaultProxy>>;
+type ProxyFault = 'none' | 'cutRequest' | 'loseResponse' | 'hang';
 
 const CUT_REQUEST_BYTE_COUNT = 100;
 
@@ -59,7 +57,7 @@ export async function startFaultProxy(emulatorPort: number) {
     },
     /** How many chunks of data a fault has affected. */
     getFaultCount: () => faultCount,
-    close(): void {
+    close: (): void => {
       server.close();
       sockets.forEach(socket => socket.destroy());
     },

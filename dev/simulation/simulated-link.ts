@@ -5,15 +5,13 @@ import type { CreateSyncGateway } from '../../src/services/sync/sync-gateway';
 import type { SimulatedServer } from './simulated-server';
 
 /** With `responseLost` the server applies the request, and with `hung` it never sees it. */
-export type LinkFault = 'none' | 'unreachable' | 'hung' | 'responseLost';
+type LinkFault = 'none' | 'unreachable' | 'hung' | 'responseLost';
 
-export interface LoggedRequest {
+interface LoggedRequest {
   kind: 'batch' | 'record' | 'consent' | 'profile' | 'read';
   time: number;
   pointCount: number;
 }
-
-export type SimulatedLink = ReturnType<typeof createSimulatedLink>;
 
 let idCount = 0;
 

@@ -29,7 +29,7 @@ import type {
 
 export type SimulatedServer = ReturnType<typeof createSimulatedServer>;
 
-export interface ServerData {
+interface ServerData {
   organisation: Organisation;
   settings: Settings;
   users: Map<string, User>;

@@ -23,7 +23,7 @@ export interface Sampling {
   span: Span | null;
 }
 
-export const MIN_FIX_INTERVAL_SEC = 15;
+const MIN_FIX_INTERVAL_SEC = 15;
 const FIXES_PER_INTERVAL = 4;
 const STATIONARY_FIX_INTERVAL_SEC = 300;
 

@@ -10,7 +10,7 @@ const storedPointSchema = locationPointSchema.omit({
 export type StoredPoint = z.output<typeof storedPointSchema>;
 
 /** Points under consecutive sequence numbers. A removed point leaves a gap. */
-export interface PointLog {
+interface PointLog {
   /** The sequence number of the next point. */
   getTail: () => number;
   append: (point: StoredPoint) => void;

@@ -46,10 +46,11 @@ export function openPointQueue(dependencies: StorageDependencies) {
   function readPrefix(
     { start, end: rangeEnd }: SequenceRange,
     getGroupKey: (point: StoredPoint) => string,
+    maxPointCount: number,
   ) {
     const points: StoredPoint[] = [];
     let end = start;
-    for (; end < rangeEnd && points.length < LIMITS.pointsPerBatch; end += 1) {
+    for (; end < rangeEnd && points.length < maxPointCount; end += 1) {
       const point = log.read(end);
       if (point === undefined) {
         continue;
@@ -65,6 +66,7 @@ export function openPointQueue(dependencies: StorageDependencies) {
   /** The oldest pending points that share a group key. They stay pending until marked. */
   function readBatch(
     getGroupKey: (point: StoredPoint) => string,
+    maxPointCount: number = LIMITS.pointsPerBatch,
   ): PointBatch | null {
     const pendingRange = getPendingRanges().find(
       ({ start, end }) => start < end,
@@ -72,11 +74,15 @@ export function openPointQueue(dependencies: StorageDependencies) {
     if (pendingRange === undefined) {
       return null;
     }
-    const { points, range } = readPrefix(pendingRange, getGroupKey);
+    const { points, range } = readPrefix(
+      pendingRange,
+      getGroupKey,
+      maxPointCount,
+    );
     const [firstPoint, ...otherPoints] = points;
     if (firstPoint === undefined) {
       cursor.update(takeRange(cursor.get(), range));
-      return readBatch(getGroupKey);
+      return readBatch(getGroupKey, maxPointCount);
     }
     return {
       points: [firstPoint, ...otherPoints],

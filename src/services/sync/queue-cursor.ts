@@ -22,7 +22,7 @@ export const queueCursorSchema = z.object({
     sequenceRangeSchema.extend({ rejection: rejectionReasonSchema.nullable() }),
   ),
 });
-export type QueueCursor = z.output<typeof queueCursorSchema>;
+type QueueCursor = z.output<typeof queueCursorSchema>;
 
 export const INITIAL_CURSOR: QueueCursor = {
   oldest: 0,

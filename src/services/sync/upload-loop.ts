@@ -11,7 +11,7 @@ export interface UploadWork {
   getIntervalMs: () => number;
 }
 
-export interface UploadLoop {
+interface UploadLoop {
   /** Uploads as soon as the interval or the backoff allows. */
   schedule: () => void;
   /** Uploads now, or joins the upload in progress. Resolves on success and on failure. */

@@ -1,4 +1,5 @@
 // What each upload sends, and what follows from the server's answer.
+import { LIMITS } from '../../../domain/limits';
 import { isTooFarAhead } from '../../../domain/sampling/point-conditions';
 import type { Outbox, OutboxRecord } from './outbox';
 import type { StoredPoint } from './point-log';
@@ -21,6 +22,12 @@ interface UploaderDependencies {
   onProgress: () => void;
 }
 
+/**
+ * The batch size after a failure. It doubles with each accepted batch. A full
+ * batch may never finish within the timeout on a slow connection.
+ */
+const RECOVERY_BATCH_SIZE = 50;
+
 export function createUploader({
   queue,
   outbox,
@@ -31,6 +38,8 @@ export function createUploader({
   reloadRestrictions,
   onProgress,
 }: UploaderDependencies): Omit<UploadWork, 'getIntervalMs'> {
+  let batchSize: number = LIMITS.pointsPerBatch;
+
   const hasUrgentWork = () =>
     outbox.getPendingCount() > 0 || outbox.isStatusPending();
 
@@ -43,6 +52,7 @@ export function createUploader({
       if (isDenial(error)) {
         return false;
       }
+      batchSize = RECOVERY_BATCH_SIZE;
       throw error;
     }
   }
@@ -91,6 +101,7 @@ export function createUploader({
       outbox.markStatusSent(statusRevision);
       if (batch !== null) {
         queue.markSynced(batch);
+        batchSize = Math.min(2 * batchSize, LIMITS.pointsPerBatch);
       }
       return;
     }
@@ -115,6 +126,7 @@ export function createUploader({
     // A point that the rules will deny must not take valid points with it.
     const batch = queue.readBatch(
       point => `${point.sessionId} ${isPointAllowed(point)}`,
+      batchSize,
     );
     await sendBatch(batch);
     const isBatchOutdated =

@@ -6,7 +6,7 @@ import {
 import type { StoredPoint } from '../sync/point-log';
 import type { PointQueue } from '../sync/point-queue';
 
-export interface DayRoute {
+interface DayRoute {
   addPoint: (point: StoredPoint) => void;
   /** In the background no screen shows the route, so it is not brought up to date. */
   getRoute: (

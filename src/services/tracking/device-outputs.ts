@@ -18,7 +18,7 @@ export const OFF_PLAN: OutputPlan = {
   wakeUp: null,
 };
 
-export type MessageId = 'tracking-stopped' | 'tracking-unsent';
+type MessageId = 'tracking-stopped' | 'tracking-unsent';
 
 export type DeviceOutputs = ReturnType<typeof createDeviceOutputs>;
 

@@ -20,7 +20,7 @@ import { updateSession } from './session-lifecycle';
 import type { TrackingBlocker } from './tracking-contract';
 import { getSessionLastPoint } from './user-storage';
 
-export interface PassResult {
+interface PassResult {
   decision: TrackingDecision;
   point: StoredPoint | null;
 }

@@ -6,8 +6,6 @@ import type { EngineContext } from './engine-context';
 import { applyServerConsent, isPointAllowed } from './restrictions';
 import { buildStatusReport } from './tracking-snapshot';
 
-export type EngineSync = ReturnType<typeof createEngineSync>;
-
 export function createEngineSync(
   context: EngineContext,
   onProgress: () => void,

@@ -1,4 +1,4 @@
-export type RunInOrder = <Result>(
+type RunInOrder = <Result>(
   task: () => Promise<Result> | Result,
 ) => Promise<Result>;
 

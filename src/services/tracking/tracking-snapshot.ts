@@ -10,10 +10,7 @@ import { listTimeEntries } from './time-entries';
 import type { SyncSnapshot, TrackingSnapshot } from './tracking-contract';
 import type { UserStorage } from './user-storage';
 
-export function buildSyncSnapshot({
-  queue,
-  outbox,
-}: UserStorage): SyncSnapshot {
+function buildSyncSnapshot({ queue, outbox }: UserStorage): SyncSnapshot {
   const reason = queue.getRejection() ?? outbox.getRejection();
   return {
     pendingPointCount: queue.getPendingCount(),

@@ -117,6 +117,21 @@ describe('failures', () => {
     expect(listBatchDelaysSec(phone)).toEqual([35]);
   });
 
+  test('after a failure, batches start at 50 points and double', async () => {
+    const phone = await startTrackingPhone({ isForeground: false });
+    phone.link.setFault('unreachable');
+    await drive(phone, 399 * 15 * SECOND_MS);
+    await phone.setOnline(false);
+    phone.link.requests.length = 0;
+
+    phone.link.setFault('none');
+    await phone.setOnline(true);
+
+    expect(listBatches(phone).map(batch => batch.pointCount)).toEqual([
+      50, 100, 200, 50,
+    ]);
+  });
+
   test('Stop takes effect while an upload hangs', async () => {
     const phone = await failFirstPoint('hung');
 

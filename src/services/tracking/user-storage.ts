@@ -40,7 +40,7 @@ const storedStateSchema = z.object({
 });
 export type StoredState = z.output<typeof storedStateSchema>;
 
-export const INITIAL_STORED_STATE: StoredState = {
+const INITIAL_STORED_STATE: StoredState = {
   deviceId: null,
   isToggleOn: false,
   toggledOnAt: 0,
@@ -72,7 +72,7 @@ const lastPointSchema = z.object({
     })
     .nullable(),
 });
-export type LastPoint = z.output<typeof lastPointSchema>;
+type LastPoint = z.output<typeof lastPointSchema>;
 
 const samplingSchema = z.object({ lastPoint: lastPointSchema.nullable() });
 
