@@ -11,9 +11,6 @@ const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'].flatMap(
   extension => [`.web${extension}`, extension],
 );
 
-// react-native-calendars ships JSX in `.js` files.
-const moduleTypes = { '.js': 'jsx' } as const;
-
 /** Applies Reanimated's Babel plugin to the app's animations, as Metro does. */
 function compileWorklets(): Plugin {
   return {
@@ -36,14 +33,30 @@ function compileWorklets(): Plugin {
   };
 }
 
+/** Loads listener-cleanup.ts before the page's own scripts. */
+function addListenerCleanup(): Plugin {
+  return {
+    name: 'add-listener-cleanup',
+    transformIndexHtml: {
+      order: 'pre',
+      handler: () => [
+        {
+          tag: 'script',
+          attrs: { type: 'module', src: '/preview/listener-cleanup.ts' },
+        },
+      ],
+    },
+  };
+}
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   cacheDir: '../.cache/vite',
   clearScreen: false,
-  plugins: [react(), compileWorklets()],
+  plugins: [react(), compileWorklets(), addListenerCleanup()],
   define: { global: 'globalThis', __DEV__: String(mode === 'development') },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   build: {
     outDir: '../.cache/preview',
     emptyOutDir: true,
@@ -52,7 +65,6 @@ export default defineConfig(({ mode }) => ({
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
-      moduleTypes,
       input: PAGES.map(page => path.join(import.meta.dirname, page)).filter(
         existsSync,
       ),

@@ -40,7 +40,9 @@ export async function findUser(
 export async function readUser(server: Server, email: string): Promise<User> {
   const user = await findUser(server, email);
   if (user === undefined) {
-    throw new Error(`The demo organisation has no user with email ${email}`);
+    throw new Error(
+      `The demo organisation has no user with email ${email}. If its seeding was interrupted, restart the emulators.`,
+    );
   }
   return user;
 }

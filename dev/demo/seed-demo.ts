@@ -132,7 +132,7 @@ async function addEmployees(
   }
 }
 
-async function addEmployee(
+export async function addEmployee(
   server: Server,
   admin: User,
   { name, email, teamId }: Pick<User, 'name' | 'email' | 'teamId'>,

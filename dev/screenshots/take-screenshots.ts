@@ -45,7 +45,7 @@ async function runScenario({ id, scenario, context }: ScenarioRun) {
     await scenario(context);
   } catch (error) {
     reportFailure(error);
-    await context.capture(`${id.split('/')[1]}-failure`);
+    await context.capture(`${id.split('/')[1]}-failure`).catch(reportFailure);
   }
   await closePages().catch(reportFailure);
 }

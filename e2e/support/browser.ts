@@ -57,6 +57,14 @@ export async function openPage(
   });
   const errors: string[] = [];
   page.on('pageerror', error => errors.push(error.stack || error.message));
+  page.on('response', response => {
+    if (
+      response.request().resourceType() === 'script' &&
+      response.status() >= 400
+    ) {
+      errors.push(`HTTP ${response.status()} for ${response.url()}`);
+    }
+  });
   openedPages.push(page);
   addErrorSource(() => Promise.resolve(errors));
 
@@ -65,6 +73,7 @@ export async function openPage(
     await page.clock.setSystemTime(options.pageTime);
   }
   await page.goto(url);
+  throwPageErrors(errors.splice(0));
   return page;
 }
 
@@ -75,9 +84,22 @@ export function addErrorSource(source: ErrorSource): void {
 /** For `afterEach`. Throws the errors that the pages had. */
 export async function closePages(): Promise<void> {
   const errors = await Promise.all(errorSources.splice(0).map(read => read()));
-  await Promise.all(openedPages.splice(0).map(page => page.close()));
-  if (errors.flat().length > 0) {
-    throw new Error(`Errors in the page:\n${errors.flat().join('\n')}`);
+  await Promise.all(openedPages.splice(0).map(closePage));
+  throwPageErrors(errors.flat());
+}
+
+/** Leaves no Firestore listener behind in the emulator; see listener-cleanup.ts. */
+async function closePage(page: Page): Promise<void> {
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await Promise.allSettled(
+    page.frames().map(frame => frame.evaluate(() => window.closeListeners())),
+  );
+  await page.close();
+}
+
+function throwPageErrors(errors: string[]): void {
+  if (errors.length > 0) {
+    throw new Error(`Errors in the page:\n${errors.join('\n')}`);
   }
 }
 

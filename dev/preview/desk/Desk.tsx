@@ -17,14 +17,12 @@ const SIZES = {
   '320 × 568': { width: 320, height: 568 },
 };
 const OPERATING_SYSTEMS = { Android: 'android', iOS: 'ios' } as const;
-const THEMES = { System: 'light dark', Light: 'light', Dark: 'dark' };
 
 /** The phone page in a frame, beside the controls of its stand-ins. */
 export function Desk(): ReactElement {
   const frame = useRef<HTMLIFrameElement>(null);
   const [phone, setPhone] = useState<PreviewPhone>();
   const [size, setSize] = useState(SIZES['390 × 844']);
-  const [colorScheme, setColorScheme] = useState(THEMES.System);
   const [operatingSystem, setOperatingSystem] = useState<'android' | 'ios'>(
     'android',
   );
@@ -46,7 +44,7 @@ export function Desk(): ReactElement {
   });
 
   return (
-    <main className="desk" style={{ colorScheme }}>
+    <main className="desk">
       <div className="phone-frame">
         <iframe ref={frame} title="Phone" src={PHONE_URL + query} {...size} />
         {phone && <PermissionPrompt phone={phone} />}
@@ -74,11 +72,6 @@ export function Desk(): ReactElement {
             <PermissionPanel phone={phone} />
             <SharePanel phone={phone} />
             <Panel title="Model">
-              <Choice
-                label="Theme"
-                options={THEMES}
-                onChange={setColorScheme}
-              />
               <Choice label="Screen" options={SIZES} onChange={setSize} />
               <Choice
                 label="System"

@@ -2,6 +2,7 @@
 
 body {
   margin: 0;
+  color-scheme: light dark;
 }
 
 .desk {

@@ -28,21 +28,15 @@ const SURFACE_STYLE: CSSProperties = {
 
 export function StandInMapCanvas({
   ref,
-  initialBounds,
-  padding,
-  isInteractive = true,
-  accessibilityLabel,
-  onPress,
-  onViewportChange,
-  style,
-  children,
+  ...props
 }: MapCanvasProps): ReactElement {
+  const { padding, isInteractive = true } = props;
   const [controller] = useState(() =>
-    createCameraController(initialBounds ?? TOWN_BOUNDS, padding),
+    createCameraController(props.initialBounds ?? TOWN_BOUNDS, padding),
   );
   const camera = useObservable(controller.camera);
   const idleCamera = useObservable(controller.idleCamera);
-  const gestures = useMapGestures(controller, onPress);
+  const gestures = useMapGestures(controller, props.onPress);
 
   useImperativeHandle(
     ref,
@@ -54,7 +48,7 @@ export function StandInMapCanvas({
   );
 
   const reportViewport = useEffectEvent((restingCamera: Camera) =>
-    onViewportChange?.(getViewport(restingCamera)),
+    props.onViewportChange?.(getViewport(restingCamera)),
   );
   useEffect(() => {
     if (idleCamera !== null) {
@@ -64,7 +58,7 @@ export function StandInMapCanvas({
 
   return (
     <View
-      style={style}
+      style={props.style}
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen in the background has no size.
         if (layout.width > 0 && layout.height > 0) {
@@ -74,7 +68,7 @@ export function StandInMapCanvas({
     >
       <div
         role="group"
-        aria-label={accessibilityLabel}
+        aria-label={props.accessibilityLabel}
         data-testid="map"
         style={{
           ...SURFACE_STYLE,
@@ -85,7 +79,7 @@ export function StandInMapCanvas({
         {camera !== null && (
           <CameraContext value={camera}>
             <TownLayer />
-            {children}
+            {props.children}
           </CameraContext>
         )}
       </div>

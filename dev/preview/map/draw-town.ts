@@ -3,14 +3,13 @@ import type { TownFeatureKind } from '../../demo/town';
 import { town } from '../../demo/town-in-browser';
 import { toScreen, toWorld, type Camera } from './camera';
 import { getPathTransform, toPathData } from './path-data';
-import { TOWN_LABELS } from './town-labels';
+import { listVisibleLabels } from './town-labels';
 
 const ORIGIN = toWorld(town.getSite('Depot'));
 
 /** Road widths are screen points at this zoom level. */
 const REFERENCE_ZOOM = 13;
 const ROAD_GROWTH_PER_ZOOM = 1.65;
-const MIN_LABEL_ZOOM = 11.5;
 /** A name stands beside its road, where a route does not cover it. */
 const ROAD_LABEL_OFFSET = -11;
 
@@ -41,9 +40,7 @@ export function drawTown(
   context.lineCap = 'round';
   context.lineJoin = 'round';
   drawShapes(context, camera, theme);
-  if (Math.log2(camera.scale) >= MIN_LABEL_ZOOM) {
-    drawLabels(context, camera, theme);
-  }
+  drawLabels(context, camera, theme);
 }
 
 function drawShapes(
@@ -78,7 +75,7 @@ function drawLabels(
   context.textBaseline = 'middle';
   context.letterSpacing = '0.3px';
   context.lineWidth = 2;
-  for (const { kind, text, position, angle } of TOWN_LABELS) {
+  for (const { kind, text, position, angle } of listVisibleLabels(camera)) {
     const { x, y } = toScreen(camera, position);
     context.save();
     context.translate(x, y);

@@ -1,7 +1,7 @@
 import { getDistanceM, type Coordinate } from '../../../domain/geo/coordinate';
 import type { TownFeature } from '../../demo/town';
 import { town } from '../../demo/town-in-browser';
-import { toWorld, type Point } from './camera';
+import { toWorld, type Camera, type Point } from './camera';
 
 export interface TownLabel {
   kind: 'road' | 'park' | 'water';
@@ -11,15 +11,35 @@ export interface TownLabel {
   angle: number;
 }
 
+const MIN_LABEL_ZOOM = 11;
+/** Screen points between centres: a little more than the longest name's width. */
+const MIN_LABEL_SPACING = 80;
 const RIVER_LABEL_POSITIONS = [0.2, 0.47, 0.8];
 
 const roads = town.getFeatures('majorRoad').flatMap(road => road.lines);
 
-export const TOWN_LABELS: TownLabel[] = [
-  ...town.getFeatures('label').flatMap(createRoadLabels),
-  ...town.getFeatures('park').flatMap(createParkLabels),
+/** Most important first. */
+const TOWN_LABELS: TownLabel[] = [
   ...town.getFeatures('water').flatMap(createRiverLabels),
+  ...town.getFeatures('park').flatMap(createParkLabels),
+  ...town.getFeatures('label').flatMap(createRoadLabels),
 ];
+
+/** Leaves out each label that would stand too near a more important one. */
+export function listVisibleLabels({ scale }: Camera): TownLabel[] {
+  const visibleLabels: TownLabel[] = [];
+  for (const label of Math.log2(scale) < MIN_LABEL_ZOOM ? [] : TOWN_LABELS) {
+    const { x, y } = label.position;
+    const hasRoom = visibleLabels.every(
+      ({ position }) =>
+        Math.hypot(position.x - x, position.y - y) * scale >= MIN_LABEL_SPACING,
+    );
+    if (hasRoom) {
+      visibleLabels.push(label);
+    }
+  }
+  return visibleLabels;
+}
 
 function createRoadLabels({ name = '', lines }: TownFeature): TownLabel[] {
   const anchor = getMean(lines.flat());
