@@ -160,8 +160,6 @@ export function createTrackingCommands(
     async prepareSignOut() {
       const engine = await host.runCommand(turnOff);
       await engine?.sync.flushAfterStop();
-      // No purge runs for a user who is signed out.
-      engine?.context.storage.queue.purgeSynced(Infinity);
     },
 
     async eraseLocalHistory() {

@@ -262,7 +262,7 @@ describe('the end of access', () => {
     const phone = await recordOffline(3);
     await phone.setOnline(true);
 
-    await phone.tracking.prepareSignOut();
+    await phone.setSession({ status: 'signedOut', failure: null });
 
     expect(countStoredPoints(phone)).toBe(0);
   });

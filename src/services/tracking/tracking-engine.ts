@@ -69,10 +69,19 @@ export function createTrackingEngine(
       }),
   });
 
+  /** The last point goes too, so that DeviceStatus never repeats an expired position. */
+  function purgeBefore(time: number): void {
+    const { lastPoint } = storage.sampling.get();
+    storage.queue.purgeSynced(time);
+    if (lastPoint !== null && lastPoint.position.ts < time) {
+      storage.sampling.update({ lastPoint: null });
+    }
+  }
+
   function purgeIfDue(now: number): void {
     if (Math.abs(now - lastPurgeTime) >= PURGE_INTERVAL_MS) {
       lastPurgeTime = now;
-      storage.queue.purgeSynced(now - SYNCED_POINT_LIFETIME_MS);
+      purgeBefore(now - SYNCED_POINT_LIFETIME_MS);
     }
   }
 
@@ -138,13 +147,15 @@ export function createTrackingEngine(
     sync,
     reconcile,
     dispose,
-    /** For the end of access. The queue and the outbox stay for the user's return. */
+    /** For the end of access. Unsent points and records stay for the user's return. */
     close(endReason: EndReason): void {
       if (storage.state.get().reportedState !== 'off') {
         storage.outbox.markStatusChanged();
       }
       endSession(storage, endReason, device.scheduler.getTime());
       storage.state.update({ isToggleOn: false, reportedState: 'off' });
+      // No later purge runs for a user who is signed out.
+      purgeBefore(Infinity);
       dispose();
     },
   };

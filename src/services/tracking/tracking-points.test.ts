@@ -155,6 +155,17 @@ test.each([
   expect(store.getString('point.0000000000') !== undefined).toBe(isStored);
 });
 
+test('a position older than 2 days is not sent again', async () => {
+  const phone = await startTrackingPhone({ isForeground: false });
+  await phone.emitFixAt('09:00');
+  await phone.setToggle(false);
+  phone.controls.setTime(parseTime('09:00') + 70 * DAY_MS);
+
+  await phone.setToggle(true);
+
+  expect(phone.server.statuses.get('user1')?.position).toBeNull();
+});
+
 test('a full queue stops recording and drops nothing', async () => {
   const phone = await startPhone({ isOnline: false, isForeground: false });
   phone.kill();
