@@ -13,6 +13,8 @@ declare global {
 interface Channel {
   url: URL;
   targetIds: Set<number>;
+  /** Aborts the SDK's requests on this channel, present and future. */
+  connection: AbortController;
   /** The emulator skips repeated message offsets, and waits at a gap in them. */
   deliveredCount: number;
   sentCount: number;
@@ -43,6 +45,7 @@ async function sendMessages(request: Request): Promise<Response> {
   const channel = channelsBySessionId.get(sessionId ?? '') ?? {
     url,
     targetIds: new Set<number>(),
+    connection: new AbortController(),
     deliveredCount: 0,
     sentCount: 0,
   };
@@ -88,10 +91,11 @@ function buildRemovalForm(channel: Channel): URLSearchParams {
 
 async function closeChannel(sessionId: string): Promise<void> {
   const channel = channelsBySessionId.get(sessionId);
-  if (channel === undefined) {
+  if (channel === undefined || channel.connection.signal.aborted) {
     return;
   }
-  channelsBySessionId.delete(sessionId);
+  // The SDK fails an assertion when it hears of a removal that it did not ask for.
+  channel.connection.abort(new TypeError('Failed to fetch'));
   const url = new URL(channel.url);
   url.searchParams.set('SID', sessionId);
   url.searchParams.set('AID', '0');
@@ -108,8 +112,18 @@ async function closeChannels(
   await trackRequest(Promise.allSettled(sessionIds.map(closeChannel)));
 }
 
+function bindToChannel(request: Request): Request {
+  const sessionId = new URL(request.url).searchParams.get('SID');
+  const channel = channelsBySessionId.get(sessionId ?? '');
+  return channel === undefined
+    ? request
+    : new Request(request, {
+        signal: AbortSignal.any([request.signal, channel.connection.signal]),
+      });
+}
+
 window.fetch = (input, init) => {
-  const request = new Request(input, init);
+  const request = bindToChannel(new Request(input, init));
   if (request.method !== 'POST' || !request.url.includes(LISTEN_PATH)) {
     return sendRequest(request);
   }
