@@ -6,10 +6,14 @@ import { EMULATOR_ADDRESSES } from '../emulators/emulator-config';
 /**
  * `cutRequest` forwards the start of a request and closes. `loseResponse`
  * forwards all of it and closes when the answer comes. `hang` forwards nothing.
+ * `badGateway` answers in the emulator's place, as a network without internet does.
  */
-type ProxyFault = 'none' | 'cutRequest' | 'loseResponse' | 'hang';
+type ProxyFault =
+  'none' | 'cutRequest' | 'loseResponse' | 'hang' | 'badGateway';
 
 const CUT_REQUEST_BYTE_COUNT = 100;
+const BAD_GATEWAY_RESPONSE =
+  'HTTP/1.1 502 Bad Gateway\r\nConnection: close\r\n\r\n';
 
 export async function startFaultProxy(emulatorPort: number) {
   const { host } = EMULATOR_ADDRESSES;
@@ -30,6 +34,9 @@ export async function startFaultProxy(emulatorPort: number) {
     client.on('data', (chunk: Buffer) => {
       if (fault === 'hang') {
         faultCount += 1;
+      } else if (fault === 'badGateway') {
+        faultCount += 1;
+        client.end(BAD_GATEWAY_RESPONSE);
       } else if (fault === 'cutRequest') {
         faultCount += 1;
         emulator.write(chunk.subarray(0, CUT_REQUEST_BYTE_COUNT), closeBoth);

@@ -114,7 +114,7 @@ describe('the network', () => {
     jest
       .spyOn(Date, 'now')
       .mockImplementation(() => getRealTime() + 2 * HOUR_MS);
-    authProxy.setFault('cutRequest');
+    authProxy.setFault('badGateway');
     phone.controls.setOnline(true);
     await waitForBackoff(phone);
     expect(authProxy.getFaultCount()).toBeGreaterThan(0);
