@@ -28,3 +28,13 @@ export function sumAttendanceDays(
   }
   return totals;
 }
+
+/** For calendars, where a running shift adds its time and distance but has no status to count yet. */
+export function sumCalendarDays(
+  days: readonly DailyAttendance[],
+): AttendanceTotals {
+  const { dayCounts } = sumAttendanceDays(
+    days.filter(day => !day.isInProgress),
+  );
+  return { ...sumAttendanceDays(days), dayCounts };
+}

@@ -98,3 +98,16 @@ export function findTimelineIndex(
 ): number {
   return timeline.findIndex(({ start, end }) => start <= time && time < end);
 }
+
+export type TimelinePhase = 'past' | 'current' | 'future';
+
+/** `currentIndex` is the result of `findTimelineIndex`. */
+export function getTimelinePhase(
+  index: number,
+  currentIndex: number,
+): TimelinePhase {
+  if (index === currentIndex) {
+    return 'current';
+  }
+  return currentIndex === -1 || index < currentIndex ? 'past' : 'future';
+}

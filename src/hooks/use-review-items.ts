@@ -44,3 +44,7 @@ export function useReviewItems() {
     }));
   return replaceQueryData(query, [...requestItems, ...flaggedItems]);
 }
+
+export function getReviewItemKey({ kind, userId, date }: ReviewItem): string {
+  return `${kind}:${userId}:${date}`;
+}

@@ -1,0 +1,133 @@
+import { Group, Text } from '@mantine/core';
+import { useMemo, type JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
+import { z } from 'zod';
+import type { Report } from '../../../../domain/reports/report';
+import { matchesSearch } from '../../../../domain/text-search';
+import { useFormatters } from '../../../../src/hooks/use-formatters';
+import { NoMatches } from '../../components/feedback/EmptyState';
+import { SearchInput } from '../../components/forms/SearchInput';
+import { DataTable, type Column } from '../../components/table/DataTable';
+import { useUrlFilters } from '../../hooks/use-url-filters';
+import {
+  COLUMN_NAMESPACES,
+  getRowPath,
+  listDayColumns,
+  listSiteVisitColumns,
+  listTimesheetColumns,
+  type ReportRow,
+} from './report-columns';
+
+const filtersSchema = z.object({ search: z.string().catch('') });
+
+const MIN_TABLE_WIDTHS = {
+  distance: 700,
+  attendance: 900,
+  timesheet: 1080,
+  siteVisits: 700,
+};
+
+export function ReportTable({ report }: { report: Report }): JSX.Element {
+  const { t } = useTranslation(COLUMN_NAMESPACES);
+  const wording = { ...useFormatters(), t };
+  const tableProps = {
+    label: t(`type.${report.type}`),
+    minWidth: MIN_TABLE_WIDTHS[report.type],
+  };
+
+  switch (report.type) {
+    case 'timesheet':
+      return (
+        <SearchableTable
+          {...tableProps}
+          rows={report.rows}
+          columns={listTimesheetColumns(report.currency, wording)}
+        />
+      );
+    case 'siteVisits':
+      return (
+        <SearchableTable
+          {...tableProps}
+          rows={report.rows}
+          columns={listSiteVisitColumns(wording)}
+        />
+      );
+    default:
+      return (
+        <SearchableTable
+          {...tableProps}
+          rows={report.rows}
+          columns={listDayColumns(report.type, wording)}
+        />
+      );
+  }
+}
+
+interface SearchableTableProps<Row> {
+  label: string;
+  minWidth: number;
+  rows: readonly Row[];
+  columns: Column<Row>[];
+}
+
+function getSearchText(row: ReportRow): string {
+  return [
+    row.employee,
+    row.team,
+    'site' in row ? row.site : '',
+    'email' in row ? row.email : '',
+  ].join(' ');
+}
+
+function SearchableTable<Row extends ReportRow>({
+  rows,
+  ...tableProps
+}: SearchableTableProps<Row>): JSX.Element {
+  const { t } = useTranslation('webRecords');
+  const navigate = useNavigate();
+  const [{ search }, updateFilters] = useUrlFilters(filtersSchema);
+  // Rows have no id, and two visits can agree in every field.
+  const indexesByRow = useMemo(
+    () => new Map(rows.map((row, index) => [row, index])),
+    [rows],
+  );
+  const matchingRows = useMemo(
+    () =>
+      search === ''
+        ? rows
+        : rows.filter(row => matchesSearch(getSearchText(row), search)),
+    [rows, search],
+  );
+
+  return (
+    <>
+      <Group justify="space-between" wrap="nowrap" mb={-8}>
+        <SearchInput
+          label={t('reports.search')}
+          value={search}
+          onChange={text => updateFilters({ search: text })}
+        />
+        <Text role="status" c="dimmed" ta="right">
+          {matchingRows.length === rows.length
+            ? t('reports.rowCount', { count: rows.length })
+            : t('reports.matchCount', {
+                count: matchingRows.length,
+                total: rows.length,
+              })}
+        </Text>
+      </Group>
+      {matchingRows.length === 0 ? (
+        <NoMatches onClear={() => updateFilters({ search: '' })} />
+      ) : (
+        <DataTable
+          {...tableProps}
+          rows={matchingRows}
+          rowHeight={52}
+          getRowKey={row => String(indexesByRow.get(row))}
+          onRowClick={row => void navigate(getRowPath(row))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,206 @@
+import { Group, Text } from '@mantine/core';
+import type { TFunction } from 'i18next';
+import { Power } from 'lucide-react';
+import type {
+  DayRow,
+  Report,
+  SiteVisitRow,
+  TimesheetRow,
+} from '../../../../domain/reports/report';
+import { NO_VALUE } from '../../../../src/hooks/use-attendance-text';
+import type { Formatters } from '../../../../src/i18n/formatters';
+import { getDayStatus } from '../../../../src/themes/day-status';
+import { getEmployeePath } from '../../app/paths';
+import {
+  DayStatusBadge,
+  FlagSymbol,
+} from '../../components/attendance/DayStatus';
+import { PersonCell } from '../../components/people/PersonCell';
+import type { Column } from '../../components/table/DataTable';
+
+export type ReportRow = Report['rows'][number];
+
+export const COLUMN_NAMESPACES = [
+  'reports',
+  'attendance',
+  'webRecords',
+] as const;
+
+interface Wording extends Formatters {
+  t: TFunction<typeof COLUMN_NAMESPACES>;
+}
+
+export function getRowPath(row: ReportRow): string {
+  return getEmployeePath(
+    row.userId,
+    'attendance',
+    'date' in row ? { date: row.date } : {},
+  );
+}
+
+function createTextColumn<Key extends string>(
+  key: Key,
+  header: string,
+  width?: number,
+): Column<Record<Key, string | null>> {
+  return {
+    key,
+    header,
+    width,
+    render: row => row[key] || NO_VALUE,
+    getSortValue: row => row[key] || null,
+  };
+}
+
+function createNumberColumn<Key extends string>(
+  key: Key,
+  header: string,
+  width: number,
+  formatValue: (value: number) => string,
+): Column<Record<Key, number>> {
+  return {
+    key,
+    header,
+    width,
+    align: 'right',
+    render: row => (
+      <Text span c={row[key] === 0 ? 'dimmed' : undefined}>
+        {formatValue(row[key])}
+      </Text>
+    ),
+    getSortValue: row => row[key],
+  };
+}
+
+function createDateColumn({
+  t,
+  formatDate,
+}: Wording): Column<{ date: string }> {
+  return {
+    ...createTextColumn('date', t('column.date'), 120),
+    render: row => formatDate(row.date, 'short'),
+  };
+}
+
+function createEmployeeColumn({ t }: Wording): Column<ReportRow> {
+  return {
+    ...createTextColumn('employee', t('column.employee')),
+    render: row => (
+      <PersonCell
+        name={row.employee}
+        path={getRowPath(row)}
+        detail={'email' in row ? row.email : null}
+      />
+    ),
+  };
+}
+
+function createStatusColumn({ t }: Wording): Column<DayRow> {
+  return {
+    key: 'status',
+    header: t('column.status'),
+    width: 150,
+    getSortValue: row => t(`attendance:status.${getDayStatus(row)}`),
+    render: row => (
+      <Group gap="xs" wrap="nowrap">
+        <DayStatusBadge status={getDayStatus(row)} />
+        {row.flags.length > 0 && (
+          <FlagSymbol
+            label={row.flags
+              .map(flag => t(`attendance:flags.${flag}`))
+              .join(' ')}
+          />
+        )}
+      </Group>
+    ),
+  };
+}
+
+export function listDayColumns(
+  type: 'distance' | 'attendance',
+  wording: Wording,
+): Column<DayRow>[] {
+  const { t, formatDistance } = wording;
+  const timeColumns = [
+    createTextColumn('clockIn', t('attendance:clockIn'), 100),
+    createTextColumn('clockOut', t('attendance:clockOut'), 104),
+  ];
+  return [
+    createDateColumn(wording),
+    createEmployeeColumn(wording),
+    createTextColumn('team', t('column.team')),
+    ...(type === 'attendance' ? timeColumns : []),
+    createStatusColumn(wording),
+    createNumberColumn('distanceKm', t('column.distance'), 112, formatDistance),
+  ];
+}
+
+export function listTimesheetColumns(
+  currency: string,
+  wording: Wording,
+): Column<TimesheetRow>[] {
+  const { t, formatNumber, formatDuration, formatDistance, formatMoney } =
+    wording;
+  return [
+    { ...createEmployeeColumn(wording), width: '25%' },
+    createTextColumn('team', t('column.team')),
+    createNumberColumn(
+      'workedDayCount',
+      t('webRecords:reports.workedDays'),
+      72,
+      formatNumber,
+    ),
+    createNumberColumn(
+      'absentDayCount',
+      t('attendance:status.absent'),
+      88,
+      formatNumber,
+    ),
+    createNumberColumn(
+      'leaveDayCount',
+      t('attendance:status.leave'),
+      88,
+      formatNumber,
+    ),
+    createNumberColumn(
+      'holidayCount',
+      t('attendance:status.holiday'),
+      88,
+      formatNumber,
+    ),
+    createNumberColumn('workedMs', t('column.hours'), 116, formatDuration),
+    createNumberColumn('distanceKm', t('column.distance'), 104, formatDistance),
+    createNumberColumn('mileagePay', t('totals.mileagePay'), 156, amount =>
+      formatMoney(amount, currency),
+    ),
+  ];
+}
+
+export function listSiteVisitColumns(wording: Wording): Column<SiteVisitRow>[] {
+  const { t, formatDuration } = wording;
+  return [
+    createDateColumn(wording),
+    createEmployeeColumn(wording),
+    createTextColumn('site', t('column.site')),
+    createTextColumn('arrivedAt', t('webRecords:reports.arrived'), 92),
+    {
+      ...createTextColumn('leftAt', t('webRecords:reports.left'), 84),
+      render: ({ leftAt, hasExit }) => (
+        <Group gap={6} wrap="nowrap">
+          {leftAt}
+          {!hasExit && (
+            <Power
+              role="img"
+              aria-label={t('noExit')}
+              size={13}
+              color="var(--color-text-secondary)"
+            >
+              <title>{t('noExit')}</title>
+            </Power>
+          )}
+        </Group>
+      ),
+    },
+    createNumberColumn('durationMs', t('column.duration'), 116, formatDuration),
+  ];
+}
