@@ -6,11 +6,6 @@ import type { BaseMap } from '../../web/src/app/panel-config';
 import { startPanel } from '../../web/src/app/start-panel';
 import { getEmulatorConfig } from '../emulators/emulator-config';
 import { createTownStyle } from './town-style';
-import 'csv-parse/browser/esm/sync';
-import 'email-addresses';
-import 'fflate';
-import 'maplibre-gl';
-import '@tanstack/react-virtual';
 
 declare global {
   interface Window {

@@ -22,6 +22,7 @@
   display: flex;
   flex: 1;
   min-height: 0;
+  background: var(--map-land);
 }
 
 .panel {
@@ -33,4 +34,5 @@
   padding: 1.5rem 1.25rem 0;
   overflow-y: auto;
   border-right: 1px solid var(--color-border);
+  background: var(--color-background);
 }

@@ -1,14 +1,20 @@
-import type { JSX } from 'react';
+import type { JSX, ReactNode } from 'react';
 import { NavLink } from 'react-router';
 import classes from './TabLinks.module.css';
 
 interface TabLinksProps {
   label: string;
   links: { path: string; label: string }[];
+  /** Stands after the tabs. */
+  children?: ReactNode;
 }
 
 /** Tabs that each have their own URL. */
-export function TabLinks({ label, links }: TabLinksProps): JSX.Element {
+export function TabLinks({
+  label,
+  links,
+  children,
+}: TabLinksProps): JSX.Element {
   return (
     <nav aria-label={label} className={classes.tabs}>
       {links.map(link => (
@@ -16,6 +22,7 @@ export function TabLinks({ label, links }: TabLinksProps): JSX.Element {
           {link.label}
         </NavLink>
       ))}
+      {children}
     </nav>
   );
 }

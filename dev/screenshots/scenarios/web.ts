@@ -1,0 +1,119 @@
+import type { Page } from 'playwright-core';
+import { stallRequests } from '../../../e2e/support/request-faults';
+import { goToPath, signInToPanel } from '../../../e2e/support/web-panel';
+import { createOrganisationFixture } from '../../fixtures/organisation-fixture';
+import type { ScenarioContext, Scenarios } from '../scenario';
+
+const INVITE_LIST = `Spring hires
+Name;Email;Team
+Ana Ruiz;ana@brightwell.example;installations
+Ben Clarke;Ben Clarke <Ben@brightwell.example>;
+Chloe Ward;chloe.brightwell.example;Installations
+Dev Patel;dev@brightwell.example;Roofing
+Ana Ruiz;ana@brightwell.example;`;
+
+/** Time for the map's worker to start and for software WebGL to draw. */
+const MAP_DELAY_MS = 2_000;
+
+async function openDemo(
+  { getDemo, openWebPanel }: ScenarioContext,
+  path: string,
+) {
+  const demo = await getDemo();
+  const page = await openWebPanel();
+  await signInToPanel(page, demo.admin, path);
+  return { ...demo, page };
+}
+
+async function openTable(page: Page, path: string, name: string) {
+  await goToPath(page, path);
+  await page.getByRole('table', { name }).waitFor();
+}
+
+async function waitForMap(page: Page) {
+  await page.getByRole('button', { name: 'Zoom in' }).waitFor();
+  await page.waitForTimeout(MAP_DELAY_MS);
+}
+
+function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+export const scenarios: Scenarios = {
+  async auth({ openWebPanel, getDemo, capture }) {
+    const page = await openWebPanel();
+    await page.getByLabel('Email').waitFor();
+    await capture('sign-in');
+    await signInToPanel(page, (await getDemo()).employees.maya, '/map');
+    await capture('employee-notice');
+  },
+
+  async maps(context) {
+    const { capture } = context;
+    const { page, employees } = await openDemo(context, '/map');
+    await waitForMap(page);
+    await capture('live-map');
+    await goToPath(page, `/map?person=${employees.maya.id}`);
+    await waitForMap(page);
+    await capture('live-map-selected');
+    await goToPath(page, '/geofences');
+    await waitForMap(page);
+    await capture('geofences');
+    await page.getByRole('list').getByRole('link').first().click();
+    await waitForMap(page);
+    await capture('geofence-editor');
+  },
+
+  async people(context) {
+    const { capture } = context;
+    const { page, employees } = await openDemo(context, '/people');
+    await clickButton(page, `Manage ${employees.priya.name}`);
+    await capture('members');
+    await page.getByRole('menuitem', { name: 'Leave' }).click();
+    await capture('leave');
+    await openTable(page, '/teams', 'Teams');
+    await capture('teams');
+    await clickButton(page, /^Options for/);
+    await page.getByRole('menuitem', { name: 'Team hours' }).click();
+    await page.getByRole('switch').check({ force: true });
+    await capture('team-hours');
+    await openTable(page, '/invites', 'Invites');
+    await clickButton(page, 'Invite employee');
+    await capture('invite');
+    await goToPath(page, '/invites/import');
+    await page.getByLabel('Email addresses').fill(INVITE_LIST);
+    await capture('bulk-invite');
+  },
+
+  async organisation(context) {
+    const { capture } = context;
+    const { page } = await openDemo(context, '/consent');
+    await page.getByRole('table').waitFor();
+    await capture('consent');
+    await clickButton(page, /^Version/);
+    await capture('consent-terms');
+    // Opening the inbox would mark the shared demo's alerts as read.
+    await stallRequests(page, 'markAlertsRead');
+    await openTable(page, '/alerts', 'Alerts');
+    await capture('alerts');
+    await openTable(page, '/holidays', 'Holidays');
+    await capture('holidays');
+    await goToPath(page, '/settings');
+    await page.getByRole('textbox', { name: 'Tracking interval' }).fill('30');
+    await capture('settings');
+  },
+
+  async states({ openWebPanel, capture }) {
+    const { admin } = await createOrganisationFixture();
+    const page = await openWebPanel();
+    await signInToPanel(page, admin, '/map');
+    await waitForMap(page);
+    await capture('live-map-empty');
+    await stallRequests(page, 'firestore');
+    await goToPath(page, '/consent');
+    await capture('loading');
+    await page.context().setOffline(true);
+    await goToPath(page, '/alerts');
+    await capture('offline');
+  },
+};

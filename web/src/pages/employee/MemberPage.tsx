@@ -1,0 +1,92 @@
+import { Button, Group } from '@mantine/core';
+import { ChevronDown } from 'lucide-react';
+import type { JSX, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getConsentStatus } from '../../../../domain/consent/consent-status';
+import type { User } from '../../../../domain/schemas/user';
+import { useFormatters } from '../../../../src/hooks/use-formatters';
+import { useLivePeople } from '../../../../src/hooks/use-live-people';
+import { useMemberDescription } from '../../../../src/hooks/use-member-description';
+import { useNow } from '../../../../src/hooks/use-now';
+import { useProfile } from '../../../../src/hooks/use-profile';
+import { useGetConsentsQuery } from '../../../../src/redux/endpoints/privacy-endpoints';
+import { Page } from '../../components/layout/Page';
+import { BatteryLevel } from '../../components/people/BatteryLevel';
+import { ConsentBadge } from '../../components/people/ConsentBadge';
+import { MemberStatusBadge } from '../../components/people/MemberStatusBadge';
+import { PersonAvatar } from '../../components/people/PersonAvatar';
+import { MemberMenu } from './MemberMenu';
+
+function ConsentSummary({ member }: { member: User }): JSX.Element | null {
+  const { t } = useTranslation('people');
+  const { settings } = useProfile();
+  const { formatDateOf } = useFormatters();
+  const consents = useGetConsentsQuery(member.id).currentData;
+  if (consents === undefined) {
+    return null;
+  }
+  const [latest = null] = consents;
+  const status = getConsentStatus(latest, settings, member);
+  const date =
+    latest && formatDateOf(latest.withdrawnAt ?? latest.givenAt, 'withYear');
+  return (
+    <ConsentBadge
+      status={status}
+      label={t(`consent.summary.${status}`, { date })}
+    />
+  );
+}
+
+/** A page whose header says who `member` is, what their phone last reported, and their consent. */
+export function MemberPage({
+  member,
+  children,
+}: {
+  member: User;
+  children: ReactNode;
+}): JSX.Element {
+  const { t } = useTranslation(['web', 'liveMap']);
+  const { formatLastSeen } = useFormatters();
+  const describeMember = useMemberDescription();
+  const now = useNow();
+  const livePerson = useLivePeople(now).currentData?.find(
+    ({ user }) => user.id === member.id,
+  );
+  const { state, lastSeenAt = null, battery = null } = livePerson ?? {};
+  const details = [
+    member.teamName,
+    member.email,
+    lastSeenAt &&
+      t('liveMap:lastSeen', { time: formatLastSeen(lastSeenAt, now) }),
+  ];
+  const description = describeMember(member, livePerson);
+
+  return (
+    <Page
+      title={member.name}
+      leading={<PersonAvatar name={member.name} state={state} size={60} />}
+      description={
+        <Group gap="4px 8px">
+          {description !== member.email && (
+            <MemberStatusBadge state={state} label={description} />
+          )}
+          {member.role === 'employee' && <ConsentSummary member={member} />}
+          {battery !== null && <BatteryLevel percent={battery} />}
+          <span>{details.filter(Boolean).join(' · ')}</span>
+        </Group>
+      }
+      actions={
+        <MemberMenu
+          member={member}
+          button={
+            <Button variant="default" rightSection={<ChevronDown size={16} />}>
+              {t('columns.actions')}
+            </Button>
+          }
+        />
+      }
+    >
+      {children}
+    </Page>
+  );
+}

@@ -1,0 +1,5 @@
+export const GEOFENCE_SWITCHES = [
+  'autoClockIn',
+  'alertEnter',
+  'alertExit',
+] as const;

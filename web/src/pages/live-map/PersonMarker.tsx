@@ -1,0 +1,37 @@
+import { UnstyledButton } from '@mantine/core';
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LocatedPerson } from '../../../../domain/live/live-person';
+import { MapMarker } from '../../components/map/MapMarker';
+import { PersonAvatar } from '../../components/people/PersonAvatar';
+import classes from './LiveMap.module.css';
+
+interface PersonMarkerProps {
+  person: LocatedPerson;
+  isSelected: boolean;
+  onSelect: (userId: string) => void;
+}
+
+export function PersonMarker({
+  person: { user, state, activity, position },
+  isSelected,
+  onSelect,
+}: PersonMarkerProps): JSX.Element {
+  const { t } = useTranslation('liveMap');
+  return (
+    <MapMarker coordinate={position} zIndex={isSelected ? 3 : 1}>
+      <UnstyledButton
+        className={classes.person}
+        aria-label={t('marker', {
+          name: user.name,
+          activity: t(`activity.${activity}`),
+        })}
+        aria-pressed={isSelected}
+        onClick={() => onSelect(user.id)}
+      >
+        <PersonAvatar name={user.name} state={state} size={40} />
+        <span className={classes.name}>{user.name.split(' ')[0]}</span>
+      </UnstyledButton>
+    </MapMarker>
+  );
+}
