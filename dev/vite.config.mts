@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
@@ -65,9 +64,7 @@ export default defineConfig(({ mode }) => ({
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
-      input: PAGES.map(page => path.join(import.meta.dirname, page)).filter(
-        existsSync,
-      ),
+      input: PAGES.map(page => path.join(import.meta.dirname, page)),
     },
   },
 }));

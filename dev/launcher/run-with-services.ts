@@ -45,7 +45,7 @@ export function runWithServices(
   process.on('uncaughtException', error => exitWithError(error.stack));
 
   startServices(options, processes)
-    .then(() => task(processes))
+    .then(() => (isExiting ? undefined : task(processes)))
     .then(() => exitProcess(), exitWithError);
 }
 
