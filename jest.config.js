@@ -16,7 +16,9 @@ const nodeProject = {
       },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!(supercluster|kdbush)/)'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(supercluster|kdbush|csv-parse/dist/esm)/)',
+  ],
 };
 
 const esModulePackages = [

@@ -2,7 +2,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { User } from '../../domain/schemas/user';
 import { createI18n } from '../../src/i18n/create-i18n';
-import { createSessionService } from '../../src/services/session/create-session-service';
+import { createSessionService } from '../../src/services/session/auth-session';
 import type { TrackingSnapshot } from '../../src/services/tracking/tracking-contract';
 import { createTrackingService } from '../../src/services/tracking/tracking-service';
 import { connectClient } from '../emulators/emulator-clients';

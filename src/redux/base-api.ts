@@ -17,7 +17,7 @@ import {
   type ListenerDependencies,
   type LiveSource,
 } from '../services/firebase/live-source';
-import type { SessionService } from '../services/session/session-service';
+import type { SessionService } from '../services/session/session-contract';
 
 /** The thunk middleware's extra argument. */
 export interface Services extends ListenerDependencies {

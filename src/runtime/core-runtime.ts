@@ -11,8 +11,8 @@ import {
   type FirebaseConfig,
 } from '../services/firebase/firebase-client';
 import { observeValue } from '../services/observable';
-import { createSessionService } from '../services/session/create-session-service';
-import type { SessionService } from '../services/session/session-service';
+import { createSessionService } from '../services/session/auth-session';
+import type { SessionService } from '../services/session/session-contract';
 import { getAccessKey } from '../services/session/session-state';
 
 /** The capabilities that a browser has too. */

@@ -4,10 +4,7 @@ import type {
 } from '../../../domain/api/requests';
 import type { Language } from '../../../domain/schemas/primitives';
 import { callFunction } from '../../services/firebase/call-function';
-import {
-  confirmPassword,
-  requestPasswordReset,
-} from '../../services/session/account-actions';
+import { requestPasswordReset } from '../../services/session/account-actions';
 import { baseApi, defineMutation } from '../base-api';
 
 export const {
@@ -15,7 +12,6 @@ export const {
   useCreateOrganisationMutation,
   useJoinWithInviteMutation,
   useRequestPasswordResetMutation,
-  useDeleteOrganisationMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
     signIn: defineMutation(
@@ -54,21 +50,6 @@ export const {
         { email, language }: { email: string; language: Language },
       ) => {
         await requestPasswordReset(firebase, email, language);
-        return null;
-      },
-    ),
-    deleteOrganisation: defineMutation(
-      build,
-      async (
-        { firebase, session },
-        {
-          password,
-          ...request
-        }: CallableRequest<'deleteOrganisation'> & { password: string },
-      ) => {
-        await confirmPassword(firebase, password);
-        await callFunction(firebase, 'deleteOrganisation', request);
-        await session.signOut();
         return null;
       },
     ),

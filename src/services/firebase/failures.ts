@@ -25,6 +25,7 @@ const REASONS_BY_CODE: Record<string, ErrorReason> = {
   'functions/deadline-exceeded': 'unreachable',
   'permission-denied': 'forbidden',
   unauthenticated: 'signInRequired',
+  aborted: 'unreachable',
   unknown: 'unreachable',
   unavailable: 'unreachable',
   'deadline-exceeded': 'unreachable',

@@ -1,9 +1,10 @@
-// Deletions that involve both the server and this phone's own copy of the points.
+// Deletions are not endpoints: they involve the tracking engine or end the session.
+import type { CallableRequest } from '../../../domain/api/requests';
 import { callFunction } from '../firebase/call-function';
 import type { FirebaseClient } from '../firebase/firebase-client';
 import type { TrackingService } from '../tracking/tracking-contract';
 import { confirmPassword } from './account-actions';
-import type { SessionService } from './session-service';
+import type { SessionService } from './session-contract';
 
 interface ErasureDependencies {
   firebase: FirebaseClient;
@@ -29,5 +30,17 @@ export async function deleteAccount(
   await tracking.prepareSignOut();
   await callFunction(firebase, 'deleteAccount', {});
   await tracking.eraseLocalHistory();
+  await session.signOut();
+}
+
+export async function deleteOrganisation(
+  { firebase, session }: Omit<ErasureDependencies, 'tracking'>,
+  {
+    password,
+    organisationName,
+  }: CallableRequest<'deleteOrganisation'> & { password: string },
+): Promise<void> {
+  await confirmPassword(firebase, password);
+  await callFunction(firebase, 'deleteOrganisation', { organisationName });
   await session.signOut();
 }

@@ -6,7 +6,7 @@ import { TEST_PASSWORD } from '../../../dev/fixtures/document-builders';
 import { createOrganisationFixture } from '../../../dev/fixtures/organisation-fixture';
 import { waitUntil } from '../../../dev/fixtures/wait-until';
 import { createStandInDevice } from '../../../dev/stand-ins/stand-in-device';
-import { createSessionService } from './create-session-service';
+import { createSessionService } from './auth-session';
 
 const sessions = [];
 

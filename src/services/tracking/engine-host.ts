@@ -3,7 +3,7 @@ import type { i18n } from 'i18next';
 import type { Device } from '../device/device';
 import type { LocationFix } from '../device/location-source';
 import { createObservable, observeValue } from '../observable';
-import type { SessionService } from '../session/session-service';
+import type { SessionService } from '../session/session-contract';
 import type { Profile, SessionState } from '../session/session-state';
 import { createRequestRunner } from '../sync/request-runner';
 import type { CreateSyncGateway } from '../sync/sync-gateway';

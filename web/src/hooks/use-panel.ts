@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { SessionService } from '../../../src/services/session/session-service';
+import type { SessionService } from '../../../src/services/session/session-contract';
 import type { BaseMap } from '../app/panel-config';
 
 interface Panel {

@@ -15,7 +15,7 @@ import type { ListenerDependencies } from '../firebase/live-source';
 import { createObservable, type Unsubscribe } from '../observable';
 import { listenToProfile } from './profile-listener';
 import { readProfile } from './profile-reader';
-import type { SessionService } from './session-service';
+import type { SessionService } from './session-contract';
 import {
   profileSchema,
   type Profile,
