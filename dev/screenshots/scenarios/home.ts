@@ -14,6 +14,7 @@ import {
   waitForHeading,
   waitForText,
 } from '../../../e2e/phone/screen-actions';
+import { NEW_INSTALL_PERMISSIONS } from '../../stand-ins/device-state';
 import { openEmployee } from '../open-employee';
 import type { Scenarios } from '../scenario';
 
@@ -56,9 +57,11 @@ export const scenarios: Scenarios = {
     await waitForText(page, 'All synced');
     await capture('tracking');
 
+    await controls.setOnline(false);
     await controls.standStill();
     await controls.advanceTo(getShiftTime('11:56'));
-    await waitForHeading(page, 'Stationary');
+    await controls.setOnline(true);
+    await waitForText(page, 'All synced');
     await capture('stationary');
 
     await pressButton(page, 'Take a break');
@@ -123,6 +126,14 @@ export const scenarios: Scenarios = {
     await startTracking(phone);
     await waitForText(phone.page, 'Try again');
     await context.capture('refused');
+  },
+
+  async 'new-phone'(context) {
+    const { page } = await openEmployee(context, {
+      phone: { permissions: NEW_INSTALL_PERMISSIONS },
+    });
+    await waitForText(page, 'Allow location');
+    await context.capture('new-phone');
   },
 
   async spanish(context) {

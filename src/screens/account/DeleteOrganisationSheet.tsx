@@ -10,7 +10,8 @@ import { NEXT_KEY, PASSWORD_FIELD } from '../../components/forms/field-presets';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { useFormSubmit } from '../../hooks/use-form-submit';
 import { useProfile } from '../../hooks/use-profile';
-import { useDeleteOrganisationMutation } from '../../redux/endpoints/account-endpoints';
+import { useRuntime } from '../../hooks/use-runtime';
+import { deleteOrganisation } from '../../services/session/erasure';
 import { DeletionSheet } from './DeletionSheet';
 
 const confirmationSchema = requestSchemas.deleteOrganisation.extend({
@@ -27,13 +28,13 @@ export function DeleteOrganisationSheet({
   const { t } = useTranslation(['privacy', 'auth']);
   const { name } = useProfile().organisation;
   const { showToast } = useToast();
-  const [deleteOrganisation] = useDeleteOrganisationMutation();
+  const runtime = useRuntime();
   const form = useForm({
     resolver: zodResolver(confirmationSchema),
     defaultValues: { organisationName: '', password: '' },
   });
   const submission = useFormSubmit(form, async confirmation => {
-    await deleteOrganisation(confirmation).unwrap();
+    await deleteOrganisation(runtime, confirmation);
     showToast(t('deleteOrganisation.done'));
   });
 

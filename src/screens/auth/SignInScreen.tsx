@@ -32,10 +32,10 @@ const HERO_HEIGHT_RATIO = 0.26;
 
 function SignInHero(): JSX.Element {
   const { t } = useTranslation('auth');
-  const height = useWindowDimensions().height * HERO_HEIGHT_RATIO;
+  const height = Math.round(useWindowDimensions().height * HERO_HEIGHT_RATIO);
   return (
     <View>
-      <MapArtwork height={height} fadeHeight={height * 0.6} />
+      <MapArtwork height={height} fadeHeight={Math.round(height * 0.6)} />
       <Row gap="lg" style={styles.brand}>
         <Logo size={60} />
         <Typography variant="display">{t('productName')}</Typography>

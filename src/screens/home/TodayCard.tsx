@@ -50,8 +50,8 @@ export function TodayCard(): JSX.Element {
   const profile = useProfile();
   const snapshot = useTracking();
   const now = useNow();
-  const { formatTime, formatDuration, formatDistanceValue, distanceUnit } =
-    useFormatters();
+  const formatters = useFormatters();
+  const { formatTime, formatDistanceValue, distanceUnit } = formatters;
   const { user, settings, organisation } = profile;
   const { workDate, route, timeEntries } = snapshot;
   const attendance = useGetAttendanceQuery({
@@ -73,7 +73,7 @@ export function TodayCard(): JSX.Element {
   function getSummary(): string {
     if (clockIn !== null) {
       return t(source === 'manual' ? 'today.clocked' : 'today.tracked', {
-        duration: formatDuration(coveredMs),
+        duration: formatters.formatDuration(coveredMs),
       });
     }
     if (dayKind === 'work' && attendance.currentData === undefined) {

@@ -36,7 +36,7 @@ function RouteViewItem({
     <ListRow
       leading={<Avatar name={viewerName} />}
       title={viewerName}
-      subtitle={`${subject}\n${formatDateTime(viewedAt)}`}
+      subtitle={`${subject}\n${t('views.viewedAt', { date: formatDateTime(viewedAt) })}`}
     />
   );
 }
