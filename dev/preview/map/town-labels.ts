@@ -14,7 +14,6 @@ export interface TownLabel {
 const MIN_LABEL_ZOOM = 11;
 /** Screen points between centres: a little more than the longest name's width. */
 const MIN_LABEL_SPACING = 80;
-const RIVER_LABEL_POSITIONS = [0.2, 0.47, 0.8];
 
 const roads = town.getFeatures('majorRoad').flatMap(road => road.lines);
 
@@ -66,15 +65,10 @@ function createRiverLabels({ name = '', lines }: TownFeature): TownLabel[] {
   const centreLine = ring
     .slice(0, ring.length / 2)
     .map((bank, index) => getMean([bank, ring.at(-1 - index) ?? bank]));
-  return RIVER_LABEL_POSITIONS.map(fraction => {
-    const index = Math.round(centreLine.length * fraction);
-    return {
-      kind: 'water',
-      text: name,
-      position: toWorld(getMean(centreLine.slice(index, index + 1))),
-      angle: getAngleAt(centreLine, index),
-    };
-  });
+  const index = Math.floor(centreLine.length / 2);
+  const position = toWorld(getMean(centreLine.slice(index, index + 1)));
+  const angle = getAngleAt(centreLine, index);
+  return [{ kind: 'water', text: name, position, angle }];
 }
 
 function getAngleAt(line: Coordinate[], index: number): number {
