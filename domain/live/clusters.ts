@@ -57,15 +57,15 @@ export function layOutMarkers(
 ): MarkerLayout {
   // Positions change far more often than the zoom, so only the current level is indexed.
   const level = Math.max(0, Math.floor(zoom));
-  const index = new Supercluster<{ person: LocatedPerson }>({
+  const index = new Supercluster<{ person: LocatedPerson; order: number }>({
     minZoom: level,
     maxZoom: level,
     extent: TILE_SIZE_PT,
     radius: CLUSTER_RADIUS_PT / 2 ** (zoom - level),
   }).load(
-    people.filter(isLocated).map(person => ({
+    people.filter(isLocated).map((person, order) => ({
       type: 'Feature',
-      properties: { person },
+      properties: { person, order },
       geometry: {
         type: 'Point',
         coordinates: [person.position.lng, person.position.lat],
@@ -80,10 +80,13 @@ export function layOutMarkers(
     level,
   )) {
     if ('cluster_id' in properties) {
+      // The index reorders its leaves whenever anyone moves.
       const members = index
         .getLeaves(properties.cluster_id, Infinity)
-        .map(leaf => leaf.properties.person)
-        .sort((first, second) => (first.user.id < second.user.id ? -1 : 1));
+        .sort(
+          (first, second) => first.properties.order - second.properties.order,
+        )
+        .map(leaf => leaf.properties.person);
       layout.clusters.push(createCluster(members, geometry.coordinates));
     } else {
       layout.people.push(properties.person);

@@ -8,7 +8,7 @@ import {
 import type { GeofenceEvent } from '../../../domain/schemas/geofence';
 import { addDays } from '../../../domain/time/calendar-date';
 import { PillButton } from '../../components/buttons/PillButton';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { ScreenEmptyState } from '../../components/feedback/ScreenEmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
@@ -57,7 +57,7 @@ export function AlertsScreen({
   function renderGroups(groups: AlertGroup[]): JSX.Element {
     if (groups.length === 0) {
       return (
-        <EmptyState
+        <ScreenEmptyState
           icon={Bell}
           title={t('empty.title')}
           message={t('empty.message')}
@@ -69,7 +69,7 @@ export function AlertsScreen({
               navigation.popTo('AdminTabs', { screen: 'Geofences' })
             }
           />
-        </EmptyState>
+        </ScreenEmptyState>
       );
     }
     return (

@@ -1,16 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { JSX } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { requestSchemas } from '../../../domain/api/requests';
 import type { User } from '../../../domain/schemas/user';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { useFormSubmit } from '../../hooks/use-form-submit';
 import { DateField } from '../../components/inputs/DateField';
 import { FormSheet } from '../../components/sheets/FormSheet';
-import { useToday } from '../../hooks/use-now';
-import { useAddLeaveMutation } from '../../redux/endpoints/settings-endpoints';
+import { useLeaveForm } from '../../hooks/use-time-off-forms';
 
 interface AddLeaveSheetProps {
   member: User;
@@ -22,31 +18,10 @@ export function AddLeaveSheet({
   onClose,
 }: AddLeaveSheetProps): JSX.Element {
   const { t } = useTranslation(['people', 'common']);
-  const today = useToday();
-  const [addLeave] = useAddLeaveMutation();
-  const form = useForm({
-    resolver: zodResolver(requestSchemas.addLeave),
-    defaultValues: {
-      userId: member.id,
-      startDate: today,
-      endDate: today,
-      note: '',
-    },
-  });
+  const { form, submission, setStartDate } = useLeaveForm(member.id, onClose);
   const { control } = form;
   const start = useController({ control, name: 'startDate' });
   const end = useController({ control, name: 'endDate' });
-  const submission = useFormSubmit(form, async values => {
-    await addLeave(values).unwrap();
-    onClose();
-  });
-
-  function setStartDate(date: string): void {
-    start.field.onChange(date);
-    if (end.field.value < date) {
-      end.field.onChange(date);
-    }
-  }
 
   return (
     <FormSheet

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { User } from '../../../domain/schemas/user';
 import { AttendanceMonth } from '../../components/attendance/AttendanceMonth';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { ScreenEmptyState } from '../../components/feedback/ScreenEmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
@@ -39,7 +39,7 @@ export function EmployeeDetailScreen({
           <StackHeader title={t('detail.title')} />
           <QueryState query={query} hasGutters>
             {() => (
-              <EmptyState
+              <ScreenEmptyState
                 icon={UserX}
                 tone="neutral"
                 title={t('detail.notFound')}
@@ -82,7 +82,7 @@ function MemberRecords({
 
   if (member.role === 'admin' && member.membershipPeriods.length === 0) {
     return (
-      <EmptyState
+      <ScreenEmptyState
         icon={ShieldUser}
         title={t('detail.adminTitle')}
         message={t('detail.adminMessage')}

@@ -2,7 +2,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Geofence } from '../../../domain/schemas/geofence';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { ScreenEmptyState } from '../../components/feedback/ScreenEmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -31,7 +31,7 @@ export function GeofenceEditorScreen({
       <StackHeader title={t('editor.editTitle')} />
       <QueryState query={query} hasGutters>
         {() => (
-          <EmptyState
+          <ScreenEmptyState
             icon={MapPinOff}
             tone="neutral"
             title={t('editor.notFound')}

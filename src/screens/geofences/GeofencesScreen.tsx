@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import type { Geofence } from '../../../domain/schemas/geofence';
 import { matchesSearch } from '../../../domain/text-search';
 import { PillButton } from '../../components/buttons/PillButton';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { ScreenEmptyState } from '../../components/feedback/ScreenEmptyState';
 import { NoMatches } from '../../components/feedback/NoMatches';
 import { QueryState } from '../../components/feedback/QueryState';
 import { SearchField } from '../../components/inputs/SearchField';
@@ -32,7 +32,7 @@ export function GeofencesScreen(): JSX.Element {
   function renderList(geofences: Geofence[]): JSX.Element {
     if (geofences.length === 0) {
       return (
-        <EmptyState
+        <ScreenEmptyState
           icon={Radar}
           title={t('empty.title')}
           message={t('empty.message')}
@@ -42,7 +42,7 @@ export function GeofencesScreen(): JSX.Element {
             label={t('empty.action')}
             onPress={() => openEditor(null)}
           />
-        </EmptyState>
+        </ScreenEmptyState>
       );
     }
     const matches = geofences.filter(({ name }) =>

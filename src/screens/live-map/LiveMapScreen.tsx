@@ -11,7 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { useLivePeople } from '../../hooks/use-live-people';
 import { useNow } from '../../hooks/use-now';
 import { useGetGeofencesQuery } from '../../redux/endpoints/geofence-endpoints';
-import { SPACING } from '../../themes/tokens';
+import { SIZES, SPACING } from '../../themes/tokens';
 import { NewInviteSheet } from '../people/NewInviteSheet';
 import { LiveMap, type LiveMapHandle } from './LiveMap';
 import { LIVE_MAP_HEADER_HEIGHT, LiveMapHeader } from './LiveMapHeader';
@@ -43,7 +43,8 @@ export function LiveMapScreen(): JSX.Element {
       top: headerHeight + SPACING.xl,
       bottom: sheetHeight + MARKER_MARGIN,
       left: MARKER_MARGIN,
-      right: MARKER_MARGIN + SPACING.lg,
+      // Clear of the "Show everyone" button.
+      right: MARKER_MARGIN + SIZES.touchTarget,
     }),
     [headerHeight, sheetHeight],
   );

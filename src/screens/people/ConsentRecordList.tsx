@@ -6,7 +6,7 @@ import {
   type ConsentRecord,
 } from '../../../domain/admin/consent-records';
 import { Avatar } from '../../components/badges/Avatar';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { ScreenEmptyState } from '../../components/feedback/ScreenEmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
 import { SectionedList } from '../../components/lists/SectionedList';
 import { combineQueries } from '../../hooks/combine-queries';
@@ -49,7 +49,7 @@ export function ConsentRecordList(): JSX.Element {
       <QueryState query={query} hasGutters>
         {({ members, consents }) =>
           consents.length === 0 ? (
-            <EmptyState
+            <ScreenEmptyState
               icon={ShieldCheck}
               title={t('consent.empty.title')}
               message={t('consent.empty.message')}

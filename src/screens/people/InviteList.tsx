@@ -7,7 +7,7 @@ import { getInviteStatus } from '../../../domain/admin/invite-status';
 import { formatInviteCode, type Invite } from '../../../domain/schemas/invite';
 import { IconCircle } from '../../components/badges/IconCircle';
 import { PillButton } from '../../components/buttons/PillButton';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { ScreenEmptyState } from '../../components/feedback/ScreenEmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
 import { ListRow } from '../../components/lists/ListRow';
 import { SectionedList } from '../../components/lists/SectionedList';
@@ -52,7 +52,7 @@ export function InviteList({ onInvite }: InviteListProps): JSX.Element {
       <QueryState query={query} hasGutters>
         {invites =>
           invites.length === 0 ? (
-            <EmptyState
+            <ScreenEmptyState
               icon={Mail}
               title={t('invite.empty.title')}
               message={t('invite.empty.message')}
@@ -62,7 +62,7 @@ export function InviteList({ onInvite }: InviteListProps): JSX.Element {
                 label={t('invite.title')}
                 onPress={onInvite}
               />
-            </EmptyState>
+            </ScreenEmptyState>
           ) : (
             <SectionedList
               sections={[{ key: 'invites', items: invites }]}

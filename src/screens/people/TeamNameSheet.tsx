@@ -1,18 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Users from 'lucide-react-native/icons/users';
 import type { JSX } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { requestSchemas } from '../../../domain/api/requests';
 import type { Team } from '../../../domain/schemas/organisation';
-import { useToast } from '../../hooks/use-toast';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { useFormSubmit } from '../../hooks/use-form-submit';
 import { FormSheet } from '../../components/sheets/FormSheet';
-import {
-  useCreateTeamMutation,
-  useRenameTeamMutation,
-} from '../../redux/endpoints/people-endpoints';
+import { useTeamNameForm } from '../../hooks/use-team-forms';
 
 interface TeamNameSheetProps {
   /** Null creates a team. */
@@ -27,22 +19,7 @@ export function TeamNameSheet({
   onClose,
 }: TeamNameSheetProps): JSX.Element {
   const { t } = useTranslation(['people', 'common']);
-  const { showToast } = useToast();
-  const [createTeam] = useCreateTeamMutation();
-  const [renameTeam] = useRenameTeamMutation();
-  const form = useForm({
-    resolver: zodResolver(requestSchemas.createTeam),
-    defaultValues: { name: team?.name ?? '' },
-  });
-  const submission = useFormSubmit(form, async ({ name }) => {
-    await (
-      team === null
-        ? createTeam({ name })
-        : renameTeam({ teamId: team.id, name })
-    ).unwrap();
-    onSaved();
-    showToast(t('team.saved'));
-  });
+  const { form, submission } = useTeamNameForm(team, onSaved);
 
   return (
     <FormSheet

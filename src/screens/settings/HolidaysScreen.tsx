@@ -7,7 +7,7 @@ import { splitHolidays } from '../../../domain/admin/holidays';
 import type { Holiday } from '../../../domain/schemas/organisation';
 import { IconButton } from '../../components/buttons/IconButton';
 import { PillButton } from '../../components/buttons/PillButton';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { ScreenEmptyState } from '../../components/feedback/ScreenEmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
@@ -65,7 +65,7 @@ export function HolidaysScreen(): JSX.Element {
         }
       />
       {holidays.length === 0 ? (
-        <EmptyState
+        <ScreenEmptyState
           icon={CalendarHeart}
           title={t('holidays.empty')}
           message={t('holidays.explanation')}
@@ -75,7 +75,7 @@ export function HolidaysScreen(): JSX.Element {
             label={t('holidays.addTitle')}
             onPress={startAdding}
           />
-        </EmptyState>
+        </ScreenEmptyState>
       ) : (
         <SectionedList
           sections={GROUPS.filter(

@@ -1,12 +1,8 @@
 import type { JSX } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { parseMileageRate } from '../../../domain/admin/form-schemas';
-import {
-  distanceUnitSchema,
-  mileageSettingsSchema,
-} from '../../../domain/schemas/settings';
+import { distanceUnitSchema } from '../../../domain/schemas/settings';
 import { Card } from '../../components/cards/Card';
 import { Notice } from '../../components/feedback/Notice';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -14,33 +10,16 @@ import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { Section } from '../../components/layout/Section';
 import { Row } from '../../components/layout/Stack';
 import { Typography } from '../../components/text/Typography';
-import { useFormatters } from '../../hooks/use-formatters';
-import { useProfile } from '../../hooks/use-profile';
+import { useMileageNotes } from '../../hooks/use-mileage-notes';
 import type { SettingsForm } from '../../hooks/use-settings-form';
 
-const EXAMPLE_DISTANCE = 100;
-
-export function MileageSection({
-  form: { control },
-}: {
-  form: SettingsForm;
-}): JSX.Element {
+export function MileageSection({ form }: { form: SettingsForm }): JSX.Element {
   const { t } = useTranslation('settings');
-  const { settings } = useProfile();
-  const { formatMoney } = useFormatters();
+  const { control } = form;
   const {
     field: { value: unit, onChange: setUnit },
   } = useController({ control, name: 'distanceUnit' });
-  const [rateText, currency] = useWatch({
-    control,
-    name: ['mileageRate', 'currency'],
-  });
-  const mileage = mileageSettingsSchema.safeParse({
-    distanceUnit: unit,
-    mileageRate: parseMileageRate(rateText),
-    currency,
-  }).data;
-  const isPaid = mileage !== undefined && mileage.mileageRate > 0;
+  const { example, unitWarning } = useMileageNotes(form);
 
   return (
     <Section title={t('mileage.title')}>
@@ -75,26 +54,14 @@ export function MileageSection({
             style={styles.field}
           />
         </Row>
-        {isPaid && (
+        {example !== null && (
           <Typography variant="secondary" color="textSecondary">
-            {t('mileage.example', {
-              distance: EXAMPLE_DISTANCE,
-              unit,
-              amount: formatMoney(
-                EXAMPLE_DISTANCE * mileage.mileageRate,
-                mileage.currency,
-              ),
-            })}
+            {example}
           </Typography>
         )}
-        {isPaid &&
-          unit !== settings.distanceUnit &&
-          mileage.mileageRate === settings.mileageRate && (
-            <Notice
-              tone="warning"
-              message={t('mileage.unitChanged', { unit })}
-            />
-          )}
+        {unitWarning !== null && (
+          <Notice tone="warning" message={unitWarning} />
+        )}
       </Card>
     </Section>
   );
