@@ -32,7 +32,7 @@ import type {
 import { usePlatformViews } from '../../components/platform-views';
 import { OptionPickerSheet } from '../../components/sheets/OptionPickerSheet';
 import { ClusterMarker } from './ClusterMarker';
-import { GeofenceArea } from './GeofenceArea';
+import { GeofenceOverlay } from './GeofenceOverlay';
 import { PersonMarker } from './PersonMarker';
 
 export interface LiveMapHandle {
@@ -113,7 +113,7 @@ export function LiveMap({
         style={StyleSheet.absoluteFill}
       >
         {visibleGeofences.map(geofence => (
-          <GeofenceArea
+          <GeofenceOverlay
             key={geofence.id}
             geofence={geofence}
             zoom={viewport?.zoom ?? 0}

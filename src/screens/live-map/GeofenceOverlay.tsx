@@ -8,16 +8,16 @@ import { useTheme } from '../../themes/use-theme';
 
 const ICON_SIZE = 14;
 
-interface GeofenceAreaProps {
+interface GeofenceOverlayProps {
   geofence: Geofence;
   zoom: number;
 }
 
 /** The geofence's circle, with an icon when it has the room. */
-export const GeofenceArea = memo(function GeofenceArea({
+export const GeofenceOverlay = memo(function GeofenceOverlay({
   geofence,
   zoom,
-}: GeofenceAreaProps): JSX.Element {
+}: GeofenceOverlayProps): JSX.Element {
   const { MapCircle, MapMarker } = usePlatformViews();
   const { colors, scheme } = useTheme();
   return (
