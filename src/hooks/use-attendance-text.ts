@@ -34,7 +34,7 @@ export function useAttendanceText() {
 
   return {
     /** "09:01–16:58", "From 09:02", or why there are no times. */
-    describeTimes(day: DailyAttendance): string {
+    describeTimes: (day: DailyAttendance): string => {
       if (day.clockIn === null) {
         return (
           day.note || t(day.isInProgress ? 'notClockedIn' : 'nothingRecorded')
@@ -64,7 +64,7 @@ export function useAttendanceText() {
       })),
 
     /** Who asked and who decided, one line each. */
-    listAuthorLines(correction: Correction): string[] {
+    listAuthorLines: (correction: Correction): string[] => {
       const { status, requestedBy, requestedAt, decidedBy, decidedAt } =
         correction;
       const request = {

@@ -30,7 +30,7 @@ export function useRouteText() {
         ? t('empty.expired', { count: retentionDays })
         : t('empty.message'),
 
-    describeItem(item: TimelineItem): string {
+    describeItem: (item: TimelineItem): string => {
       const duration = formatDuration(item.end - item.start);
       switch (item.kind) {
         case 'stop':

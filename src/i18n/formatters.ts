@@ -163,7 +163,7 @@ export function createFormatters({
     formatMoney: (amount: number, currency: string) =>
       getMoneyFormat(currency).format(amount),
 
-    formatDuration(durationMs: number): string {
+    formatDuration: (durationMs: number): string => {
       const totalMinutes = Math.round(durationMs / MINUTE_MS);
       const hours = Math.floor(totalMinutes / 60);
       const minutes = totalMinutes % 60;
@@ -176,7 +176,7 @@ export function createFormatters({
     },
 
     /** "Just now", "3 min ago", "11:48" on the same day, or else "11 Jan". */
-    formatLastSeen(instant: number, now: number): string {
+    formatLastSeen: (instant: number, now: number): string => {
       const ageMs = now - instant;
       if (ageMs < MINUTE_MS) {
         return t('justNow');
