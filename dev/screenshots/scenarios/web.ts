@@ -12,9 +12,6 @@ Chloe Ward;chloe.brightwell.example;Installations
 Dev Patel;dev@brightwell.example;Roofing
 Ana Ruiz;ana@brightwell.example;`;
 
-/** Time for the map's worker to start and for software WebGL to draw. */
-const MAP_DELAY_MS = 2_000;
-
 async function openDemo(
   { getDemo, openWebPanel }: ScenarioContext,
   path: string,
@@ -30,9 +27,8 @@ async function openTable(page: Page, path: string, name: string) {
   await page.getByRole('table', { name }).waitFor();
 }
 
-async function waitForMap(page: Page) {
-  await page.getByRole('button', { name: 'Zoom in' }).waitFor();
-  await page.waitForTimeout(MAP_DELAY_MS);
+function waitForMap(page: Page) {
+  return page.getByRole('button', { name: 'Zoom in' }).waitFor();
 }
 
 function clickButton(page: Page, name: string | RegExp) {
@@ -57,10 +53,10 @@ export const scenarios: Scenarios = {
     await waitForMap(page);
     await capture('live-map-selected');
     await goToPath(page, '/geofences');
-    await waitForMap(page);
+    await page.getByRole('region', { name: 'Geofence map' }).waitFor();
     await capture('geofences');
     await page.getByRole('list').getByRole('link').first().click();
-    await waitForMap(page);
+    await page.getByText('drag the pin').waitFor();
     await capture('geofence-editor');
   },
 
@@ -71,6 +67,9 @@ export const scenarios: Scenarios = {
     await capture('members');
     await page.getByRole('menuitem', { name: 'Leave' }).click();
     await capture('leave');
+    await goToPath(page, `/people/${employees.maya.id}/attendance`);
+    await page.getByText('Consent given').waitFor();
+    await capture('employee');
     await openTable(page, '/teams', 'Teams');
     await capture('teams');
     await clickButton(page, /^Options for/);

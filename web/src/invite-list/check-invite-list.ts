@@ -26,9 +26,12 @@ export interface InviteRow {
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
-const looseCollator = new Intl.Collator('en', { sensitivity: 'base' });
+const looseCollator = new Intl.Collator('en', {
+  sensitivity: 'base',
+  ignorePunctuation: true,
+});
 
-/** An exact name wins over one that differs in case or accents. */
+/** An exact name wins over one that differs in case, accents or punctuation. */
 function findTeam(teams: readonly Team[], names: string[]): Team | null {
   return (
     teams.find(team => names.includes(team.name)) ??

@@ -5,7 +5,11 @@ import { LIMITS } from '../../../domain/limits';
 import { emailSchema } from '../../../domain/schemas/primitives';
 
 export type ListProblem =
-  'notUtf8Text' | 'unclosedQuote' | 'severalEmailColumns' | 'tooLong';
+  | 'noRows'
+  | 'notUtf8Text'
+  | 'unclosedQuote'
+  | 'severalEmailColumns'
+  | 'tooLong';
 
 export interface ListEntry {
   lineNumber: number;
@@ -61,7 +65,8 @@ function parseRows(text: string, delimiter: string | string[]): Row[] {
       return null;
     },
   });
-  return rows.filter(({ cells }) => cells.some(cell => cell !== ''));
+  // A row without a letter or digit is blank, or a rule such as `-----`.
+  return rows.filter(({ cells }) => /[\p{L}\p{N}]/u.test(cells.join()));
 }
 
 /** The row that names an email column, and the delimiter that it uses. */
@@ -94,7 +99,7 @@ function toEntry(
   teamName: string | null,
 ): ListEntry {
   const mailbox = emailAddresses.parseOneAddress({
-    input: text.replace(/mailto:/gi, ''),
+    input: text.replace(/mailto:|\.$/gi, ''),
     commaInDisplayName: true,
     atInDisplayName: true,
   });
@@ -169,7 +174,7 @@ function readTable(text: string, header: Header): ListResult {
         : toEntry(row, address, teamName),
     ];
   });
-  return { entries };
+  return entries.length === 0 ? { problem: 'noRows' } : { entries };
 }
 
 export function readInviteList(text: string): ListResult {

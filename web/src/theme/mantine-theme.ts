@@ -16,10 +16,13 @@ function toHeadingStyle(variant: keyof typeof TYPE_SCALE) {
   return { fontSize: rem(fontSize), lineHeight: rem(lineHeight) };
 }
 
-/** A component's `color` is a `Tone`. */
+/** Gives a component whose `color` is a `Tone` the colours of that tone. */
 const resolveVariantColors: VariantColorsResolver = input => {
   const colors = defaultVariantColorsResolver(input);
   const tone = input.color ?? input.theme.primaryColor;
+  if (!(tone in tones)) {
+    return colors;
+  }
   const [fill, tint, text] = ['fill', 'tint', 'text'].map(
     name => `var(--tone-${tone}-${name})`,
   );

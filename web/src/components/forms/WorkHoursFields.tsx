@@ -49,7 +49,6 @@ export function WorkHoursFields({
           {WEEKDAYS_FROM_MONDAY.map(day => (
             <ToggleChip
               key={day}
-              label={formatWeekday(day, 'weekday')}
               isPressed={workDays.includes(day)}
               onClick={() => toggleDay(day)}
             >

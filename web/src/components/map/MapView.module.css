@@ -45,3 +45,9 @@
   color: var(--color-text-secondary);
   font-size: var(--mantine-font-size-xs);
 }
+
+.loader {
+  position: absolute;
+  top: 1.625rem;
+  right: 4.5rem;
+}

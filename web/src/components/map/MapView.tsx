@@ -1,5 +1,5 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { ActionIcon, Stack, Tooltip } from '@mantine/core';
+import { ActionIcon, Loader, Stack, Tooltip } from '@mantine/core';
 import {
   LocateFixed,
   MapPinOff,
@@ -7,7 +7,7 @@ import {
   Plus,
   type LucideIcon,
 } from 'lucide-react';
-import { MapLibreMap, setWorkerUrl } from 'maplibre-gl';
+import { GPUInitializationError, MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import {
   useEffect,
@@ -18,7 +18,7 @@ import {
   type JSX,
   type ReactNode,
 } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import type { Bounds, Coordinate } from '../../../../domain/geo/coordinate';
 import { EmptyState } from '../feedback/EmptyState';
@@ -77,6 +77,7 @@ function createMap(
     bounds: toLngLatBounds(bounds),
     fitBoundsOptions: FIT_OPTIONS,
     locale: { 'Map.Title': label },
+    attributionControl: { compact: true },
     renderWorldCopies: false,
     dragRotate: false,
     maxPitch: 0,
@@ -99,7 +100,7 @@ function MapCanvas({
   const bounds = contentBounds ?? WORLD_BOUNDS;
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap | null>(null);
-  const { isStyleLoaded, problem } = useBaseMap(map);
+  const { isStyleLoaded, isDrawn, problem } = useBaseMap(map);
   const mapState = useMemo(
     () => map && { map, isStyleLoaded },
     [map, isStyleLoaded],
@@ -157,26 +158,40 @@ function MapCanvas({
           </Stack>
         </MapContext>
       )}
+      {!isDrawn && (
+        <Loader
+          role="progressbar"
+          aria-label={t('map.loading')}
+          size="sm"
+          color="neutral"
+          className={classes.loader}
+        />
+      )}
       {problem && <p className={classes.note}>{t(`map.${problem}`)}</p>}
     </>
   );
 }
 
+function UnsupportedMap({ error }: FallbackProps): JSX.Element {
+  const { t } = useTranslation('web');
+  if (!(error instanceof GPUInitializationError)) {
+    throw error;
+  }
+  return (
+    <EmptyState
+      icon={MapPinOff}
+      tone="neutral"
+      title={t('map.unsupportedTitle')}
+      message={t('map.unsupportedMessage')}
+    />
+  );
+}
+
 /** Fills its flex parent. Without WebGL it says so, and the rest of the page still works. */
 export function MapView(props: MapViewProps): JSX.Element {
-  const { t } = useTranslation('web');
   return (
     <div className={classes.root}>
-      <ErrorBoundary
-        fallback={
-          <EmptyState
-            icon={MapPinOff}
-            tone="neutral"
-            title={t('map.unsupportedTitle')}
-            message={t('map.unsupportedMessage')}
-          />
-        }
-      >
+      <ErrorBoundary FallbackComponent={UnsupportedMap}>
         <MapCanvas {...props} />
       </ErrorBoundary>
     </div>

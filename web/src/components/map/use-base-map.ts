@@ -5,8 +5,17 @@ import { usePanelTheme } from '../../hooks/use-panel-theme';
 
 interface BaseMapState {
   isStyleLoaded: boolean;
+  /** False until the style's first tiles are on screen. */
+  isDrawn: boolean;
   /** Why the map has no streets. */
   problem: 'noBaseMap' | 'baseMapFailed' | null;
+}
+
+/** The `style` that has loaded, or whose failure the plain style has replaced. */
+interface LoadResult {
+  style: StyleSpecification | string;
+  hasFailed: boolean;
+  isDrawn: boolean;
 }
 
 /** Transparent, so the container's colour shows. */
@@ -15,12 +24,8 @@ const PLAIN_STYLE: StyleSpecification = { version: 8, sources: {}, layers: [] };
 /** Keeps the theme's base map on `map`, or a plain style when there is none or its URL fails. */
 export function useBaseMap(map: MapLibreMap | null): BaseMapState {
   const { scheme } = usePanelTheme();
-  const style = usePanel().baseMap?.[scheme];
-  // The `style` that finished loading, or whose failure the plain style replaced.
-  const [settled, setSettled] = useState<{
-    style: unknown;
-    hasFailed: boolean;
-  }>();
+  const style = usePanel().baseMap?.[scheme] ?? PLAIN_STYLE;
+  const [result, setResult] = useState<LoadResult | null>(null);
 
   useEffect(() => {
     if (map === null) {
@@ -33,24 +38,30 @@ export function useBaseMap(map: MapLibreMap | null): BaseMapState {
       hasFailed = true;
       map.setStyle(PLAIN_STYLE, { diff: false });
     });
-    const loadSubscription = map.on('style.load', () => {
-      errorSubscription.unsubscribe();
-      setSettled({ style, hasFailed });
-    });
-    map.setStyle(style ?? PLAIN_STYLE, { diff: false });
+    const subscriptions = [
+      errorSubscription,
+      map.on('style.load', () => {
+        errorSubscription.unsubscribe();
+        setResult({ style, hasFailed, isDrawn: false });
+      }),
+      map.on('idle', () =>
+        setResult(current =>
+          current?.isDrawn === false ? { ...current, isDrawn: true } : current,
+        ),
+      ),
+    ];
+    map.setStyle(style, { diff: false });
     return () => {
-      errorSubscription.unsubscribe();
-      loadSubscription.unsubscribe();
-      setSettled(undefined);
+      subscriptions.forEach(subscription => subscription.unsubscribe());
+      setResult(null);
     };
   }, [map, style]);
 
-  const isStyleLoaded = settled !== undefined && settled.style === style;
-  if (style === undefined) {
-    return { isStyleLoaded, problem: 'noBaseMap' };
-  }
+  const current = result?.style === style ? result : null;
+  const loadProblem = current?.hasFailed ? 'baseMapFailed' : null;
   return {
-    isStyleLoaded,
-    problem: settled?.hasFailed ? 'baseMapFailed' : null,
+    isStyleLoaded: current !== null,
+    isDrawn: current?.isDrawn ?? false,
+    problem: style === PLAIN_STYLE ? 'noBaseMap' : loadProblem,
   };
 }

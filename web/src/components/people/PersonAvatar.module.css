@@ -5,7 +5,7 @@
 
 .initials {
   border: 2px solid transparent;
-  background: light-dark(var(--color-surface-raised), var(--color-control));
+  background: var(--person-avatar-background, var(--color-surface-raised));
   color: var(--color-text-primary);
   font-size: calc(var(--avatar-size) / 2.9);
 }

@@ -59,6 +59,7 @@ export function SignInPage({ signOutFailure }: SignInPageProps): JSX.Element {
           visibilityToggleButtonProps={{
             'aria-label': t('common:showText'),
             tabIndex: 0,
+            color: 'neutral',
           }}
         />
         <ErrorNotice

@@ -15,7 +15,7 @@ import { LIMITS } from '../../../../domain/limits';
 import type { Team } from '../../../../domain/schemas/organisation';
 import type { User } from '../../../../domain/schemas/user';
 import { combineQueries } from '../../../../src/hooks/combine-queries';
-import { useToastAction } from '../../../../src/hooks/use-toast';
+import { useToast, useToastAction } from '../../../../src/hooks/use-toast';
 import {
   useGetMembersQuery,
   useGetTeamsQuery,
@@ -41,9 +41,14 @@ function ListInput({
   onChange: (text: string) => void;
 }): JSX.Element {
   const { t } = useTranslation('web');
+  const { showToast } = useToast();
   const resetFileInput = useRef<() => void>(null);
   const loadFile = useToastAction(async (file: File) => {
-    onChange(await file.text());
+    const fileText = await file.text();
+    onChange(fileText);
+    if (fileText.trim() === '') {
+      showToast(t('bulkInvite.listProblems.noRows'), 'warning');
+    }
     // Choosing the same file again, after correcting it, must read it again.
     resetFileInput.current?.();
   });

@@ -1,4 +1,6 @@
 .person {
+  --person-avatar-background: var(--color-control);
+
   position: relative;
   display: block;
   border-radius: 50%;

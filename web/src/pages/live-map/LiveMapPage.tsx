@@ -1,15 +1,13 @@
 import { Button, Group, UnstyledButton } from '@mantine/core';
 import { SearchX, UserPlus } from 'lucide-react';
-import { useMemo, type JSX } from 'react';
+import { useMemo, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { z } from 'zod';
 import { filterLivePeople } from '../../../../domain/live/live-filter';
 import { LIVE_STATES } from '../../../../domain/live/live-person';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
 import { useLivePeople } from '../../../../src/hooks/use-live-people';
 import { useNow } from '../../../../src/hooks/use-now';
-import { PATHS } from '../../app/paths';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
 import { SearchInput } from '../../components/forms/SearchInput';
@@ -17,6 +15,7 @@ import { TeamSelect } from '../../components/forms/TeamSelect';
 import { MapPage, PageHeader } from '../../components/layout/Page';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { useUrlFilters } from '../../hooks/use-url-filters';
+import { NewInviteDialog } from '../invites/NewInviteDialog';
 import { LiveMap } from './LiveMap';
 import { PersonSummary } from './PersonSummary';
 import { StateChips } from './StateChips';
@@ -32,15 +31,15 @@ const ROW_HEIGHT = 64;
 
 function NoPeople(): JSX.Element {
   const { t } = useTranslation('liveMap');
+  const [isInviting, setIsInviting] = useState(false);
   return (
     <EmptyState
       icon={UserPlus}
       title={t('empty.title')}
       message={t('empty.message')}
     >
-      <Button component={Link} to={PATHS.invites}>
-        {t('empty.action')}
-      </Button>
+      <Button onClick={() => setIsInviting(true)}>{t('empty.action')}</Button>
+      {isInviting && <NewInviteDialog onClose={() => setIsInviting(false)} />}
     </EmptyState>
   );
 }

@@ -12,13 +12,15 @@
 
 .saveBar {
   position: sticky;
-  bottom: 1rem;
+  bottom: 0;
   z-index: 5;
   display: grid;
   gap: 0.5rem;
-  padding: 0.75rem;
+  margin-bottom: -1.5rem;
+  padding: 0.875rem 1rem;
   border: 1px solid var(--color-border);
-  border-radius: var(--mantine-radius-xl);
+  border-bottom: none;
+  border-radius: var(--mantine-radius-lg) var(--mantine-radius-lg) 0 0;
   background: var(--color-sheet);
-  box-shadow: 0 8px 28px var(--color-shadow);
+  box-shadow: 0 0 28px var(--color-shadow);
 }
