@@ -5,7 +5,7 @@ import ShieldUser from 'lucide-react-native/icons/shield-user';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { User } from '../../../domain/schemas/user';
 import { AttendanceMonth } from '../../components/attendance/AttendanceMonth';
 import { ScreenEmptyState } from '../../components/feedback/ScreenEmptyState';
@@ -24,6 +24,9 @@ import { useGetMembersQuery } from '../../redux/endpoints/people-endpoints';
 import { SPACING } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
 import { MemberHeader } from './MemberHeader';
+
+/** On a shorter screen, the route needs the room of the badges. */
+const MIN_HEIGHT_FOR_ROUTE_BADGES = 700;
 
 export function EmployeeDetailScreen({
   route: { params },
@@ -49,48 +52,46 @@ export function EmployeeDetailScreen({
           </QueryState>
         </>
       ) : (
-        <>
-          <MemberHeader member={member} />
-          <MemberRecords
-            member={member}
-            date={params.date}
-            time={params.time}
-          />
-        </>
+        <MemberDetail member={member} date={params.date} time={params.time} />
       )}
     </Screen>
   );
 }
 
-interface MemberRecordsProps {
+interface MemberDetailProps {
   member: User;
   date: string | undefined;
   time: number | undefined;
 }
 
-function MemberRecords({
-  member,
-  date,
-  time,
-}: MemberRecordsProps): JSX.Element {
+function MemberDetail({ member, date, time }: MemberDetailProps): JSX.Element {
   const { t } = useTranslation('people');
   const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
   // The server records each opening of a route, so one opens only when the admin asks for it.
   const [segment, setSegment] = useState<'route' | 'attendance'>(
     date === undefined ? 'attendance' : 'route',
   );
 
+  const hasBadges =
+    segment !== 'route' || height / fontScale >= MIN_HEIGHT_FOR_ROUTE_BADGES;
+  const header = <MemberHeader member={member} hasBadges={hasBadges} />;
+
   if (member.role === 'admin' && member.membershipPeriods.length === 0) {
     return (
-      <ScreenEmptyState
-        icon={ShieldUser}
-        title={t('detail.adminTitle')}
-        message={t('detail.adminMessage')}
-      />
+      <>
+        {header}
+        <ScreenEmptyState
+          icon={ShieldUser}
+          title={t('detail.adminTitle')}
+          message={t('detail.adminMessage')}
+        />
+      </>
     );
   }
   return (
     <>
+      {header}
       <Column gap="sm" style={styles.controls}>
         <SegmentedControl
           label={t('detail.view')}

@@ -11,10 +11,11 @@ import type { User } from '../../../domain/schemas/user';
 import { Avatar } from '../../components/badges/Avatar';
 import { Badge } from '../../components/badges/Badge';
 import { MOTION_APPEARANCES } from '../../components/badges/motion-status';
+import { BackButton } from '../../components/buttons/BackButton';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Touchable } from '../../components/buttons/Touchable';
 import { Row } from '../../components/layout/Stack';
-import { StackHeader } from '../../components/layout/StackHeader';
+import { TextBlock } from '../../components/text/TextBlock';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useLivePeople } from '../../hooks/use-live-people';
 import { useMemberDescription } from '../../hooks/use-member-description';
@@ -105,7 +106,10 @@ function BatteryBadge({ percent }: { percent: number }): JSX.Element {
 }
 
 /** Who the member is, what their phone last reported, their consent, and the menu. */
-export function MemberHeader({ member }: MemberProps): JSX.Element {
+export function MemberHeader({
+  member,
+  hasBadges,
+}: MemberProps & { hasBadges: boolean }): JSX.Element {
   const { t } = useTranslation(['people', 'liveMap']);
   const { formatLastSeen } = useFormatters();
   const describeMember = useMemberDescription();
@@ -126,43 +130,50 @@ export function MemberHeader({ member }: MemberProps): JSX.Element {
 
   return (
     <>
-      <StackHeader
-        leading={<Avatar name={member.name} status={state} size={48} />}
-        title={member.name}
-        subtitle={
-          subtitleParts.filter(part => part !== null).join(' · ') ||
-          member.email
-        }
-        action={
-          <IconButton
-            icon={EllipsisVertical}
-            label={t('detail.options', { name: member.name })}
-            onPress={() => setIsMenuOpen(true)}
-            style={styles.menuButton}
+      <Row gap="xs" style={styles.header}>
+        <BackButton />
+        <Row style={styles.identity}>
+          <Avatar name={member.name} status={state} size={48} />
+          <TextBlock
+            isHeading
+            variant="title"
+            numberOfLines={1}
+            title={member.name}
+            subtitle={
+              subtitleParts.filter(part => part !== null).join(' · ') ||
+              member.email
+            }
           />
-        }
-      />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.badgeScroll}
-      >
-        <Row gap="sm" style={styles.badges}>
-          <StateBadge
-            state={state}
-            label={describeMember(member, livePerson)}
-          />
-          {dataExport.isPending && (
-            <Badge
-              icon={Download}
-              tone="accent"
-              label={t('detail.preparingData')}
-            />
-          )}
-          {battery !== null && <BatteryBadge percent={battery} />}
-          {member.role === 'employee' && <ConsentSummary member={member} />}
         </Row>
-      </ScrollView>
+        <IconButton
+          icon={EllipsisVertical}
+          label={t('detail.options', { name: member.name })}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </Row>
+      {(hasBadges || dataExport.isPending) && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.badgeScroll}
+        >
+          <Row gap="sm" style={styles.badges}>
+            <StateBadge
+              state={state}
+              label={describeMember(member, livePerson)}
+            />
+            {dataExport.isPending && (
+              <Badge
+                icon={Download}
+                tone="accent"
+                label={t('detail.preparingData')}
+              />
+            )}
+            {battery !== null && <BatteryBadge percent={battery} />}
+            {member.role === 'employee' && <ConsentSummary member={member} />}
+          </Row>
+        </ScrollView>
+      )}
       {isMenuOpen && (
         <MemberMenuSheet
           member={member}
@@ -175,7 +186,8 @@ export function MemberHeader({ member }: MemberProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  menuButton: { marginHorizontal: -SPACING.md },
+  header: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
+  identity: { flex: 1 },
   badgeScroll: { flexGrow: 0, flexShrink: 0 },
   badges: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.lg },
   consentTarget: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
