@@ -20,6 +20,7 @@ export const scenarios: Scenarios = {
     await clickButton(page, /^Dates/);
     await capture('reports-range-menu');
     await page.getByRole('menuitem', { name: 'Last week' }).click();
+    await page.getByRole('button', { name: 'Dates: Last week' }).waitFor();
     for (const name of ['Distance', 'Attendance', 'Timesheet', 'Site visits']) {
       await page.getByRole('radiogroup').getByText(name).click();
       await page.getByRole('table', { name }).waitFor();
@@ -72,7 +73,13 @@ export const scenarios: Scenarios = {
       admin,
       `${routePath}?date=${calendar.signalGapDate}`,
     );
-    await clickButton(page, /No signal/);
+    await page
+      .getByRole('button', { name: / km · / })
+      .first()
+      .click();
+    for (let minute = 0; minute < 8; minute++) {
+      await page.getByRole('slider').press('ArrowRight');
+    }
     await capture('route-playback');
 
     await goToPath(page, `${routePath}?date=${calendar.holidayDate}`);

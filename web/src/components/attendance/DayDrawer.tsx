@@ -43,7 +43,7 @@ export function DayDrawer(): JSX.Element {
       <Drawer.Content>
         {openDay && member && (
           <>
-            <Group justify="space-between" wrap="nowrap" p="lg" pb={0}>
+            <Group justify="space-between" wrap="nowrap" p="lg" pb="sm">
               <Drawer.Title>{formatDate(openDay.date, 'long')}</Drawer.Title>
               <Drawer.CloseButton aria-label={t('close')} />
             </Group>

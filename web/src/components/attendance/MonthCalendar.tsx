@@ -85,7 +85,6 @@ function DayButton({ day, isSelected, onClick }: DayButtonProps): JSX.Element {
 
   return (
     <UnstyledButton
-      aria-label={label}
       aria-pressed={isSelected}
       title={label}
       className={classes.day}

@@ -30,6 +30,7 @@ export function StepButtons({
         size={36}
         aria-label={nextLabel}
         disabled={!hasNext}
+        opacity={hasNext ? 1 : 0.4}
         onClick={() => onStep(1)}
       >
         <ChevronRight size={18} />

@@ -1,3 +1,10 @@
+.stops {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  max-width: 7rem;
+}
+
 .stopNumber,
 .position {
   display: grid;

@@ -6,6 +6,7 @@ import type { RouteStop } from '../../../../domain/route/recorded-route';
 import type { RoutePosition } from '../../../../domain/route/route-position';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
 import { MapMarker } from '../map/MapMarker';
+import { groupStopsByLocation, type NumberedStop } from './group-stops';
 import classes from './RouteMarkers.module.css';
 
 interface StopMarkersProps {
@@ -34,27 +35,36 @@ export const StopMarkers = memo(function StopMarkers({
   const { t } = useTranslation('history');
   const { formatTime } = useFormatters();
 
-  return stops.map((stop, index) => {
-    const name = stop.geofenceName ?? t('stopName', { number: index + 1 });
-    const label = `${name} · ${formatTime(stop.start)}–${formatTime(stop.end)}`;
-    return (
-      <MapMarker key={stop.start} coordinate={stop} zIndex={1}>
-        <Tooltip label={label}>
-          {/* The timeline has the same stops for the keyboard. */}
-          <UnstyledButton
-            display="block"
-            tabIndex={-1}
-            aria-label={label}
-            onClick={() => onSeek(stop.start)}
-          >
-            <StopNumber value={index + 1} />
-          </UnstyledButton>
-        </Tooltip>
-      </MapMarker>
-    );
-  });
+  function describeStop({
+    geofenceName,
+    stopNumber,
+    start,
+    end,
+  }: NumberedStop): string {
+    return `${geofenceName ?? t('stopName', { number: stopNumber })} · ${formatTime(start)}–${formatTime(end)}`;
+  }
+
+  return groupStopsByLocation(stops).map(group => (
+    <MapMarker key={group[0].start} coordinate={group[0]} zIndex={1}>
+      <div className={classes.stops}>
+        {group.map(stop => (
+          <Tooltip key={stop.start} label={describeStop(stop)}>
+            {/* The timeline has the same stops for the keyboard. */}
+            <UnstyledButton
+              tabIndex={-1}
+              aria-label={`${stop.stopNumber} · ${describeStop(stop)}`}
+              onClick={() => onSeek(stop.start)}
+            >
+              <StopNumber value={stop.stopNumber} />
+            </UnstyledButton>
+          </Tooltip>
+        ))}
+      </div>
+    </MapMarker>
+  ));
 });
 
+/** At rest it lies under a stop's number, which would otherwise be hidden. */
 export function PositionMarker({
   position,
 }: {
@@ -62,7 +72,7 @@ export function PositionMarker({
 }): JSX.Element {
   const { bearingDeg } = position;
   return (
-    <MapMarker coordinate={position} zIndex={2}>
+    <MapMarker coordinate={position} zIndex={bearingDeg === null ? 0 : 2}>
       <span className={classes.position} data-moving={bearingDeg !== null}>
         {bearingDeg === null ? (
           <Square size={10} fill="currentColor" />

@@ -52,6 +52,14 @@
   background: var(--color-surface);
 }
 
+.row > td:empty {
+  background-image: radial-gradient(
+    circle,
+    var(--color-track) 1px,
+    transparent 1.5px
+  );
+}
+
 .grid .name {
   position: sticky;
   left: 0;

@@ -1,6 +1,9 @@
 import { useMemo } from 'react';
 import type { DailyAttendance } from '../../../../domain/attendance/daily-attendance';
-import { listAttendanceDays } from '../../../../domain/attendance/list-attendance-days';
+import {
+  listAttendanceDays,
+  type AttendanceDaysInput,
+} from '../../../../domain/attendance/list-attendance-days';
 import type { Attendance } from '../../../../domain/schemas/attendance';
 import type { User } from '../../../../domain/schemas/user';
 import {
@@ -24,6 +27,26 @@ export interface MemberMonth {
   days: DailyAttendance[];
 }
 
+function listMemberDays(
+  members: readonly User[],
+  input: Omit<AttendanceDaysInput, 'user'>,
+): MemberMonth[] {
+  const recordsByUserId = new Map<string, Attendance[]>(
+    members.map(({ id }) => [id, []]),
+  );
+  for (const record of input.records) {
+    recordsByUserId.get(record.userId)?.push(record);
+  }
+  return members.map(member => ({
+    member,
+    days: listAttendanceDays({
+      ...input,
+      user: member,
+      records: recordsByUserId.get(member.id) ?? [],
+    }),
+  }));
+}
+
 /** Every member's days in `range`, in the order of the members. */
 function useMemberDays({
   startDate,
@@ -38,28 +61,20 @@ function useMemberDays({
   });
   const { members, revisions, records } = query.currentData ?? {};
 
-  const rows = useMemo(() => {
-    if (!members || !revisions || !records) {
-      return undefined;
-    }
-    const recordsByUserId = new Map<string, Attendance[]>(
-      members.map(({ id }) => [id, []]),
-    );
-    for (const record of records) {
-      recordsByUserId.get(record.userId)?.push(record);
-    }
-    return members.map(member => ({
-      member,
-      days: listAttendanceDays({
+  const rows = useMemo(
+    () =>
+      members &&
+      revisions &&
+      records &&
+      listMemberDays(members, {
         organisation,
-        user: member,
         revisions,
-        records: recordsByUserId.get(member.id) ?? [],
+        records,
         range: { startDate, endDate },
         now,
       }),
-    }));
-  }, [organisation, members, revisions, records, startDate, endDate, now]);
+    [organisation, members, revisions, records, startDate, endDate, now],
+  );
   return replaceQueryData(query, rows);
 }
 

@@ -1,14 +1,10 @@
-import { Flex, Group, Progress, Stack, Text, Title } from '@mantine/core';
+import { Box, Group, Progress, Stack, Text, Title } from '@mantine/core';
 import { memo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import type {
-  Report,
-  SiteTotal,
-  TimesheetRow,
-} from '../../../../domain/reports/report';
-import { sumTimesheetRows } from '../../../../domain/reports/report-totals';
+import type { Report, SiteTotal } from '../../../../domain/reports/report';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
 import { useReportSummary } from '../../../../src/hooks/use-report-summary';
+import { TimesheetTotals } from '../../components/attendance/TimesheetTotals';
 import { Figure } from '../../components/attendance/Figure';
 import { DailyBarChart } from './DailyBarChart';
 
@@ -20,58 +16,31 @@ export const ReportSummary = memo(function ReportSummary({
 }: {
   report: Report;
 }): JSX.Element {
-  const { formatDateRange } = useFormatters();
-  const { total, secondary, bars } = useReportSummary(report);
-  const hasChart = bars.length > 1;
-
   return (
     <Group align="stretch">
-      <Group flex="3 1 30rem" gap="xl" wrap="nowrap" miw={0} {...CARD_STYLE}>
-        <Flex
-          direction={hasChart ? 'column' : 'row'}
-          align={hasChart ? 'start' : 'center'}
-          flex={hasChart ? 'none' : 1}
-          justify="space-between"
-          gap="md"
-          wrap="wrap"
-        >
-          <Figure size="large" label={formatDateRange(report)} {...total} />
-          <Figure {...secondary} />
-          {report.type === 'timesheet' && (
-            <TimesheetFigures rows={report.rows} />
-          )}
-        </Flex>
-        {hasChart && <DailyBarChart bars={bars} />}
-      </Group>
+      <Box flex="3 1 30rem" miw={0} {...CARD_STYLE}>
+        {report.type === 'timesheet' ? (
+          <TimesheetTotals report={report} />
+        ) : (
+          <DailyTotals report={report} />
+        )}
+      </Box>
       {report.type === 'siteVisits' && <SiteTotals sites={report.siteTotals} />}
     </Group>
   );
 });
 
-function TimesheetFigures({
-  rows,
-}: {
-  rows: readonly TimesheetRow[];
-}): JSX.Element {
-  const { t } = useTranslation(['attendance', 'webRecords']);
-  const { formatNumber, formatDistance } = useFormatters();
-  const totals = sumTimesheetRows(rows);
+function DailyTotals({ report }: { report: Report }): JSX.Element {
+  const { formatDateRange } = useFormatters();
+  const { total, secondary, bars } = useReportSummary(report);
   return (
-    <>
-      <Figure label={t('distance')} value={formatDistance(totals.distanceKm)} />
-      <Figure
-        label={t('webRecords:reports.workedDays')}
-        value={formatNumber(totals.workedDayCount)}
-      />
-      <Figure
-        label={t('status.absent')}
-        value={formatNumber(totals.absentDayCount)}
-      />
-      <Figure
-        label={t('status.leave')}
-        value={formatNumber(totals.leaveDayCount)}
-      />
-    </>
+    <Group h="100%" gap="xl" wrap="nowrap">
+      <Stack>
+        <Figure size="large" label={formatDateRange(report)} {...total} />
+        <Figure {...secondary} />
+      </Stack>
+      <DailyBarChart bars={bars} />
+    </Group>
   );
 }
 

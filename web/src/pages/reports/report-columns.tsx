@@ -85,6 +85,7 @@ function createDateColumn({
 function createEmployeeColumn({ t }: Wording): Column<ReportRow> {
   return {
     ...createTextColumn('employee', t('column.employee')),
+    width: '25%',
     render: row => (
       <PersonCell
         name={row.employee}
@@ -142,7 +143,7 @@ export function listTimesheetColumns(
   const { t, formatNumber, formatDuration, formatDistance, formatMoney } =
     wording;
   return [
-    { ...createEmployeeColumn(wording), width: '25%' },
+    createEmployeeColumn(wording),
     createTextColumn('team', t('column.team')),
     createNumberColumn(
       'workedDayCount',

@@ -1,20 +1,26 @@
-import { Button, Group, Stack, Title } from '@mantine/core';
+import { Button, Divider, Group, Stack, Title } from '@mantine/core';
 import { Flag, Lock } from 'lucide-react';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createSearchParams, Link } from 'react-router';
 import { hasApprovedDate } from '../../../../domain/attendance/approved-periods';
+import type { DateRange } from '../../../../domain/time/calendar-date';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
 import {
   FINISHED_PRESETS,
   usePeriodApproval,
 } from '../../../../src/hooks/use-period-actions';
 import { useProfile } from '../../../../src/hooks/use-profile';
+import { useBuildReportQuery } from '../../../../src/redux/endpoints/report-endpoints';
 import { PATHS } from '../../app/paths';
+import { TimesheetTotals } from '../../components/attendance/TimesheetTotals';
 import { RangeMenu } from '../../components/dates/RangeMenu';
 import { useUrlRange } from '../../components/dates/use-url-range';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { Notice } from '../../components/feedback/Notice';
+import { QueryState } from '../../components/feedback/QueryState';
+
+const SKELETON_HEIGHTS = [64];
 
 export function ApprovePeriodCard(): JSX.Element {
   const { t } = useTranslation(['review', 'webRecords']);
@@ -55,6 +61,9 @@ export function ApprovePeriodCard(): JSX.Element {
           </Button>
         </Group>
       </Group>
+      <Divider />
+      {/* Reopening counts what arrived late, so the key reads the totals again. */}
+      <PeriodTotals key={String(isLocked)} range={range} />
       {isLocked && (
         <Notice icon={Lock}>{t('webRecords:approvals.alreadyApproved')}</Notice>
       )}
@@ -86,5 +95,20 @@ export function ApprovePeriodCard(): JSX.Element {
         />
       )}
     </Stack>
+  );
+}
+
+/** What an approval of `range` locks. */
+function PeriodTotals({ range }: { range: DateRange }): JSX.Element {
+  const query = useBuildReportQuery(
+    { type: 'timesheet', ...range, teamId: null, userId: null },
+    { refetchOnMountOrArgChange: true },
+  );
+  return (
+    <QueryState query={query} skeletonHeights={SKELETON_HEIGHTS}>
+      {report =>
+        report.type === 'timesheet' && <TimesheetTotals report={report} />
+      }
+    </QueryState>
   );
 }

@@ -1,0 +1,34 @@
+import { Group } from '@mantine/core';
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Report } from '../../../../domain/reports/report';
+import { sumTimesheetRows } from '../../../../domain/reports/report-totals';
+import { useFormatters } from '../../../../src/hooks/use-formatters';
+import { useReportSummary } from '../../../../src/hooks/use-report-summary';
+import { Figure } from './Figure';
+
+export function TimesheetTotals({
+  report,
+}: {
+  report: Extract<Report, { type: 'timesheet' }>;
+}): JSX.Element {
+  const { t } = useTranslation(['attendance', 'webRecords']);
+  const { formatNumber, formatDistance } = useFormatters();
+  const { total, secondary } = useReportSummary(report);
+  const { distanceKm, workedDayCount, absentDayCount, leaveDayCount } =
+    sumTimesheetRows(report.rows);
+
+  return (
+    <Group justify="space-between">
+      <Figure size="large" label={t('worked')} {...total} />
+      <Figure {...secondary} />
+      <Figure label={t('distance')} value={formatDistance(distanceKm)} />
+      <Figure
+        label={t('webRecords:reports.workedDays')}
+        value={formatNumber(workedDayCount)}
+      />
+      <Figure label={t('status.absent')} value={formatNumber(absentDayCount)} />
+      <Figure label={t('status.leave')} value={formatNumber(leaveDayCount)} />
+    </Group>
+  );
+}
