@@ -1,7 +1,11 @@
 import { dayFlagSchema, type DayFlag } from '../schemas/attendance';
 import { HOUR_MS } from '../time/durations';
 import type { Session } from './sessions';
-import { isAccurateForDistance, listConsecutivePairs } from './track-point';
+import {
+  isAccurateForDistance,
+  listConsecutivePairs,
+  type TrackPoint,
+} from './track-point';
 
 const MAX_GAP_DISTANCE_KM = 1;
 const MAX_SILENCE_MS = HOUR_MS;
@@ -13,11 +17,12 @@ interface DayFacts {
   /** From the day's first point to its clock-in. */
   clockInDelayMs: number;
   isClockAhead: boolean;
+  hasSeveralShifts: boolean;
   isTruncated: boolean;
 }
 
-function hasLongSilence(session: Session): boolean {
-  return listConsecutivePairs(session).some(
+function hasLongSilence(points: readonly TrackPoint[]): boolean {
+  return listConsecutivePairs(points).some(
     ([from, to]) => to.ts - from.ts > MAX_SILENCE_MS,
   );
 }
@@ -29,7 +34,10 @@ export function listDayFlags(facts: DayFacts): DayFlag[] {
     lowAccuracy:
       points.filter(isAccurateForDistance).length < points.length / 2,
     gapDistance: facts.gapDistanceKm > MAX_GAP_DISTANCE_KM,
-    longSilence: facts.sessions.some(hasLongSilence),
+    // The time between two shifts counts as hours, so an admin must see it.
+    longSilence: facts.hasSeveralShifts
+      ? hasLongSilence(points)
+      : facts.sessions.some(hasLongSilence),
     mockedLocation: points.some(point => point.mocked),
     clockAhead: facts.isClockAhead,
     lateGeofenceClockIn: facts.clockInDelayMs > MAX_CLOCK_IN_DELAY_MS,

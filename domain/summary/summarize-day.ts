@@ -28,6 +28,8 @@ export interface DayInput {
   geofences: readonly GeofenceVersion[];
   /** Only the server can tell, by comparing the phone's clock with its own. */
   isClockAhead?: boolean;
+  /** True when a change of hours or team put `points` in more than one shift. */
+  hasSeveralShifts?: boolean;
 }
 
 export interface DaySummary {
@@ -88,6 +90,7 @@ export function summarizeDay({
   stationaryMin,
   geofences,
   isClockAhead = false,
+  hasSeveralShifts = false,
 }: DayInput): DaySummary | null {
   const sessions = listSessions(points);
   const intervals = sessions.map(toInterval);
@@ -113,6 +116,7 @@ export function summarizeDay({
     gapDistanceKm: distance.gapDistanceKm,
     clockInDelayMs: clockIn - firstTs,
     isClockAhead,
+    hasSeveralShifts,
     isTruncated:
       points.length > LIMITS.pointsPerWorkDate ||
       transitions.length === MAX_TRANSITIONS_PER_DAY,

@@ -73,6 +73,41 @@ describe('settings', () => {
     expect(await day.readStops()).toHaveLength(1);
   });
 
+  test('a backlog is judged by its own hours after a change in the evening', async () => {
+    const day = await createIngestionFixture();
+    await changeSettingsAt(day, parseTime('18:00'), { workStart: '05:00' });
+    await day.upload([buildPoint('09:00', 0), buildPoint('13:00', 0)]);
+
+    expect((await day.readAttendance())?.status).toBe('present');
+  });
+
+  test('hours that are effective from the next date count from the time of the change', async () => {
+    const day = await createIngestionFixture();
+    await changeSettingsAt(day, parseTime('18:00'), { workStart: '08:00' });
+    await changeSettingsAt(day, parseTime('18:30'), { workEnd: '20:00' });
+    await day.upload(buildPoints('18:29', [0, 0, 0]));
+
+    expect(await day.readAttendance()).toMatchObject({
+      clockIn: parseTime('18:30'),
+      clockOut: parseTime('18:31'),
+    });
+  });
+
+  test('a night shift added after a worked day shift sends the date to review', async () => {
+    const day = await createIngestionFixture();
+    await day.upload(buildPoints('09:00', [0, 0]));
+    await changeSettingsAt(day, parseTime('18:00'), {
+      workStart: '22:00',
+      workEnd: '06:00',
+    });
+    await day.upload([{ ...buildPoint('22:00', 0), sessionId: 'night' }]);
+
+    expect(await day.readAttendance()).toMatchObject({
+      flags: ['longSilence'],
+      needsReview: true,
+    });
+  });
+
   test('a repeated event after a change in the evening rewrites nothing', async () => {
     const day = await createIngestionFixture();
     await day.upload([buildPoint('09:00', 0), buildPoint('13:00', 0)]);

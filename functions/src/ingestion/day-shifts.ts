@@ -1,7 +1,10 @@
 // Which of a work date's points lie in work hours. The phone checks this too,
 // but the server does not rely on it.
 import type { Interval } from '../../../domain/schemas/attendance';
-import type { Settings } from '../../../domain/schemas/settings';
+import type {
+  Settings,
+  SettingsRevision,
+} from '../../../domain/schemas/settings';
 import type { User } from '../../../domain/schemas/user';
 import { addDays } from '../../../domain/time/calendar-date';
 import { createWeeklyShiftLookup } from '../../../domain/time/shift';
@@ -36,6 +39,16 @@ export function filterByShifts<Point extends { ts: number }>(
   );
 }
 
+/** True when no single one of `shifts` holds all of `points`. */
+export function spansSeveralShifts(
+  points: readonly { ts: number }[],
+  shifts: readonly Interval[],
+): boolean {
+  return shifts.every(
+    shift => filterByShifts(points, [shift]).length < points.length,
+  );
+}
+
 /** The teams that the person had on `workDate`, with the one that a move on that date replaced. */
 function listTeamIds({ user, workDate }: MemberDay): (string | null)[] {
   const periods = user.membershipPeriods;
@@ -59,9 +72,25 @@ function listShifts(day: MemberDay, settings: Settings): Interval[] {
   });
 }
 
+/** Phones follow `revision` from its creation, also when it is effective only after `day`. */
+function listFollowedShifts(
+  day: MemberDay,
+  revision: SettingsRevision,
+): Interval[] {
+  const shifts = listShifts(day, revision);
+  return revision.effectiveDate <= day.workDate
+    ? shifts
+    : shifts
+        .filter(({ end }) => end > revision.createdAt)
+        .map(({ start, end }) => ({
+          start: Math.max(start, revision.createdAt),
+          end,
+        }));
+}
+
 /**
- * The shifts within which `points` count. Hours that `settings` replaced during
- * that date still apply, and are read only when a point needs them.
+ * The shifts within which `points` count. Other hours than those of `settings`
+ * that phones followed during that date apply too, and are read only when a point needs them.
  */
 export async function readCountedShifts(
   scope: OrganisationScope,
@@ -75,7 +104,8 @@ export async function readCountedShifts(
   }
   const revisions = await readRevisions(scope, {
     startDate: addDays(day.workDate, -1),
-    endDate: day.workDate,
+    // A shift ends by the next date, and a change made then can be deferred by one more.
+    endDate: addDays(day.workDate, 2),
   });
-  return revisions.flatMap(revision => listShifts(day, revision));
+  return revisions.flatMap(revision => listFollowedShifts(day, revision));
 }

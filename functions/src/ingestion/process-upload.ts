@@ -18,6 +18,7 @@ import {
   filterByShifts,
   getWorkDateRange,
   readCountedShifts,
+  spansSeveralShifts,
 } from './day-shifts';
 import {
   getDailyRouteReference,
@@ -112,11 +113,13 @@ async function writeResults(
     settings,
     points,
   );
+  const countedPoints = filterByShifts(points, shifts);
   const summary = summarizeDay({
-    points: filterByShifts(points, shifts),
+    points: countedPoints,
     stationaryMin: settings.stationaryMin,
     geofences,
     isClockAhead,
+    hasSeveralShifts: spansSeveralShifts(countedPoints, shifts),
   });
   const { stops = [], transitions = [], tracked } = summary ?? {};
 

@@ -25,6 +25,7 @@ beforeEach(async () => {
   member = await fixture.addMember();
 });
 
+afterEach(() => jest.restoreAllMocks());
 afterAll(closeConnections);
 
 function move({ id: userId }: User, teamId: string | null): Promise<void> {
@@ -82,6 +83,30 @@ describe('a move', () => {
     ]);
   });
 
+  test('after the shift leaves that date with the old team', async () => {
+    fixture.setTime('2024-03-06T18:00:00Z');
+
+    await move(member, (await fixture.addTeam('North')).id);
+
+    expect(await readPeriods(member)).toEqual([
+      [FIXTURE_START_DATE, '2024-03-06', null],
+      ['2024-03-07', null, 'North'],
+    ]);
+  });
+
+  test('into and out of a night team after midnight leaves the day before', async () => {
+    const nightTeamId = await addNightTeam();
+    fixture.setTime('2024-03-07T02:00:00Z');
+    await move(member, nightTeamId);
+
+    await move(member, (await fixture.addTeam('North')).id);
+
+    expect(await readPeriods(member)).toEqual([
+      [FIXTURE_START_DATE, '2024-03-06', null],
+      ['2024-03-07', null, 'North'],
+    ]);
+  });
+
   test('to a team with the same hours keeps consent', async () => {
     await move(member, (await fixture.addTeam('North')).id);
 
@@ -122,6 +147,24 @@ describe('deactivation', () => {
     await deactivate(member);
 
     await expect(signInClient(member)).rejects.toMatchObject({
+      code: 'auth/user-disabled',
+    });
+  });
+
+  test('revokes the refresh tokens', async () => {
+    const revokeSpy = jest.spyOn(fixture.server.auth, 'revokeRefreshTokens');
+
+    await deactivate(member);
+
+    expect(revokeSpy).toHaveBeenCalledWith(member.id);
+  });
+
+  test('refuses a new token to a session that is signed in', async () => {
+    const { auth } = await signInClient(member);
+
+    await deactivate(member);
+
+    await expect(auth.currentUser?.getIdToken(true)).rejects.toMatchObject({
       code: 'auth/user-disabled',
     });
   });

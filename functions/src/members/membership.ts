@@ -1,7 +1,7 @@
 // How a change of team, role or status alters a User document.
 import { getCurrentTerms } from '../../../domain/consent/consent-status';
 import { listWidenedTerms } from '../../../domain/consent/widened-terms';
-import type { Team } from '../../../domain/schemas/organisation';
+import type { Organisation, Team } from '../../../domain/schemas/organisation';
 import type { Settings } from '../../../domain/schemas/settings';
 import type { MembershipPeriod, User } from '../../../domain/schemas/user';
 import { addDays } from '../../../domain/time/calendar-date';
@@ -12,10 +12,11 @@ import {
   type OrganisationScope,
 } from '../platform/organisation-data';
 import { getCurrentWorkDate } from '../settings/current-work-date';
+import { getEffectiveDate } from '../settings/effective-date';
 
 export interface StaffingContext {
   now: number;
-  timeZone: string;
+  organisation: Organisation;
   settings: Settings;
 }
 
@@ -23,13 +24,13 @@ export async function readStaffingContext(
   scope: OrganisationScope,
   now: number,
 ): Promise<StaffingContext> {
-  const { timeZone } = await readOrganisation(scope);
-  return { now, timeZone, settings: await readSettings(scope) };
+  const organisation = await readOrganisation(scope);
+  return { now, organisation, settings: await readSettings(scope) };
 }
 
 function getMemberWorkDate(
   user: User,
-  { now, timeZone, settings }: StaffingContext,
+  { now, organisation: { timeZone }, settings }: StaffingContext,
 ): string {
   return getCurrentWorkDate(now, timeZone, getTeamHours(settings, user.teamId));
 }
@@ -104,14 +105,19 @@ export function setTeam(
   };
 }
 
-/** Moves an employee from their current work date on, which is that of the old team's hours. */
+/** Moves an employee from the first date that the move can change, and never before their latest period. */
 export function moveToTeam(
   user: User,
   team: Team | null,
-  context: StaffingContext,
+  { now, organisation, settings }: StaffingContext,
 ): User {
-  return openPeriod(
-    setTeam(user, team, context.settings),
-    getMemberWorkDate(user, context),
+  const movedUser = setTeam(user, team, settings);
+  const date = getEffectiveDate(
+    now,
+    organisation,
+    getTeamHours(settings, user.teamId),
+    getTeamHours(settings, movedUser.teamId),
   );
+  const latestStartDate = user.membershipPeriods.at(-1)?.startDate ?? date;
+  return openPeriod(movedUser, date > latestStartDate ? date : latestStartDate);
 }

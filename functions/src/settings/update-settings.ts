@@ -19,7 +19,8 @@ function reviseSettings(
     const current = await readSettings(scope);
     const next = getNextSettings(current);
     if (!isDeepStrictEqual(next, current)) {
-      const times = await readNextRevisionTimes(scope, server.getTime(), null);
+      const now = server.getTime();
+      const times = await readNextRevisionTimes(scope, now, next, null);
       writeSettings(scope, next, times);
     }
   });

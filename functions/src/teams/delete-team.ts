@@ -28,7 +28,9 @@ export function deleteTeam(
       throw new DomainError('teamNotEmpty');
     }
     const settings = await readSettings(scope);
-    const times = await readNextRevisionTimes(scope, server.getTime(), teamId);
+    const next = applyTeamHours(settings, teamId, null);
+    const now = server.getTime();
+    const times = await readNextRevisionTimes(scope, now, next, teamId);
     const invites = await transaction.get(
       queryOpenInvites(scope).where('teamId', '==', teamId),
     );
@@ -41,7 +43,7 @@ export function deleteTeam(
       transaction.update(invite.ref, { teamId: null });
     }
     if (teamId in settings.teamHours) {
-      writeSettings(scope, applyTeamHours(settings, teamId, null), times);
+      writeSettings(scope, next, times);
     }
   });
 }

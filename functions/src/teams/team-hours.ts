@@ -40,7 +40,8 @@ export function setTeamHours(
       return;
     }
     const members = await readTeamMembers(scope, teamId);
-    const times = await readNextRevisionTimes(scope, server.getTime(), teamId);
+    const now = server.getTime();
+    const times = await readNextRevisionTimes(scope, now, settings, teamId);
 
     writeSettings(scope, settings, times);
     for (const member of members) {

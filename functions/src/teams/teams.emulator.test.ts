@@ -149,6 +149,19 @@ describe('team hours', () => {
     ]);
   });
 
+  test('that change after the shift apply from the next date', async () => {
+    fixture.setTime('2024-03-06T18:00:00Z');
+
+    await setHours(SHORT_HOURS);
+
+    const today = await readRevision(fixture.scope, '2024-03-06');
+    const tomorrow = await readRevision(fixture.scope, '2024-03-07');
+    expect([today.teamHours, tomorrow.teamHours]).toEqual([
+      {},
+      { [teamId]: SHORT_HOURS },
+    ]);
+  });
+
   test('that are wider ask only the team’s members for consent again', async () => {
     const member = await addTeamMember();
     const colleague = await fixture.addMember();
