@@ -72,6 +72,12 @@ export function createScenarioContext(
         const fileName = `${area}-${name}.${variantName}-${theme}.png`;
         await lastPage?.emulateMedia({ colorScheme: theme });
         await lastPage?.waitForTimeout(RENDER_DELAY_MS);
+        // The web panel's map loads its style again for each theme.
+        await lastPage
+          ?.getByRole('progressbar', {
+            name: /Loading the map|Cargando el mapa/,
+          })
+          .waitFor({ state: 'detached' });
         await lastPage?.screenshot({
           path: path.join(outputDirectory, fileName),
         });

@@ -139,13 +139,11 @@ test('a CSV file invites its good rows and names each bad one', async () => {
   const email = createEmail();
   const csv = `\uFEFFNew hires\r\nNAME;EMAIL;TEAM\r\nBen;Ben <${email}>;north\r\n;;\r\nCleo;cleo.example.com;\r\nAna;${ana.email};`;
 
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'hires.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(csv),
-    });
+  await page.locator('input[type=file]').setInputFiles({
+    name: 'hires.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(csv),
+  });
   await waitForText(
     findRow(page, 'cleo.example.com'),
     'Enter an email address like',

@@ -4,6 +4,8 @@ import { goToPath, signInToPanel } from '../../../e2e/support/web-panel';
 import { createOrganisationFixture } from '../../fixtures/organisation-fixture';
 import type { ScenarioContext, Scenarios } from '../scenario';
 
+const WIDE_SIZE = { width: 1920, height: 1080 };
+
 const INVITE_LIST = `Spring hires
 Name;Email;Team
 Ana Ruiz;ana@brightwell.example;installations
@@ -100,6 +102,22 @@ export const scenarios: Scenarios = {
     await goToPath(page, '/settings');
     await page.getByRole('textbox', { name: 'Tracking interval' }).fill('30');
     await capture('settings');
+  },
+
+  async sizes({ getDemo, openWebPanel, capture, hasLongNames }) {
+    const { admin } = await getDemo();
+    // The two extremes: the longest text in the narrowest window, and the widest window.
+    const page = await openWebPanel(
+      hasLongNames ? { language: 'es-ES' } : { size: WIDE_SIZE },
+    );
+    await signInToPanel(page, admin, '/map');
+    await page.getByRole('listitem').first().waitFor();
+    await capture('extreme-live-map');
+    for (const path of ['people', 'consent']) {
+      await goToPath(page, `/${path}`);
+      await page.getByRole('table').waitFor();
+      await capture(`extreme-${path}`);
+    }
   },
 
   async states({ openWebPanel, capture }) {

@@ -1,5 +1,5 @@
 import { Modal, Stack, Text, type ModalProps } from '@mantine/core';
-import { useEffect, useState, type JSX } from 'react';
+import { useEffect, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
 export interface DialogProps extends Pick<
@@ -26,15 +26,15 @@ export function Dialog({
   ...modalProps
 }: DialogProps): JSX.Element {
   const { t } = useTranslation();
-  const [opener] = useState(findOpener);
-  useEffect(
-    () => () => {
+  // A dialog that this one replaces has returned the focus by the time this effect runs.
+  useEffect(() => {
+    const opener = findOpener();
+    return () => {
       if (opener instanceof HTMLElement) {
         opener.focus();
       }
-    },
-    [opener],
-  );
+    };
+  }, []);
 
   return (
     <Modal

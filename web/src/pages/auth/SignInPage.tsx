@@ -56,11 +56,8 @@ export function SignInPage({ signOutFailure }: SignInPageProps): JSX.Element {
           size="md"
           autoComplete="current-password"
           label={t('password')}
-          visibilityToggleButtonProps={{
-            'aria-label': t('common:showText'),
-            tabIndex: 0,
-            color: 'neutral',
-          }}
+          visibilityToggleFocusable
+          visibilityToggleButtonProps={{ 'aria-label': t('common:showText') }}
         />
         <ErrorNotice
           error={form.formState.isSubmitted ? formError : signOutFailure}

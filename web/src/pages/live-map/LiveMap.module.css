@@ -2,14 +2,19 @@
   --person-avatar-background: var(--color-control);
 
   position: relative;
-  display: block;
   border-radius: 50%;
   box-shadow: 0 2px 8px var(--color-shadow);
 }
 
-.person[aria-pressed='true'] {
+.person[data-selected='true'] {
   box-shadow: 0 0 0 8px
     color-mix(in srgb, var(--color-text-primary) 18%, transparent);
+}
+
+.personButton {
+  position: absolute;
+  inset: 0;
+  border-radius: 50%;
 }
 
 .name {
@@ -29,7 +34,7 @@
   white-space: nowrap;
 }
 
-.person[aria-pressed='true'] .name {
+.person[data-selected='true'] .name {
   background: var(--color-text-primary);
   color: var(--color-background);
 }

@@ -20,18 +20,21 @@ export function PersonMarker({
   const { t } = useTranslation('liveMap');
   return (
     <MapMarker coordinate={position} zIndex={isSelected ? 3 : 1}>
-      <UnstyledButton
-        className={classes.person}
-        aria-label={t('marker', {
-          name: user.name,
-          activity: t(`activity.${activity}`),
-        })}
-        aria-pressed={isSelected}
-        onClick={() => onSelect(user.id)}
-      >
+      <div className={classes.person} data-selected={isSelected}>
         <PersonAvatar name={user.name} state={state} size={40} />
-        <span className={classes.name}>{user.name.split(' ')[0]}</span>
-      </UnstyledButton>
+        <span aria-hidden className={classes.name}>
+          {user.name.split(' ')[0]}
+        </span>
+        <UnstyledButton
+          className={classes.personButton}
+          aria-label={t('marker', {
+            name: user.name,
+            activity: t(`activity.${activity}`),
+          })}
+          aria-pressed={isSelected}
+          onClick={() => onSelect(user.id)}
+        />
+      </div>
     </MapMarker>
   );
 }
