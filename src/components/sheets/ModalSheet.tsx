@@ -1,150 +1,128 @@
-import type { LucideIcon } from 'lucide-react-native';
-import X from 'lucide-react-native/icons/x';
-import { useEffect, type JSX, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import {
+  createContext,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type JSX,
+  type SetStateAction,
+} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
-import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADII, SPACING, type Tone } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
-import { IconCircle } from '../badges/IconCircle';
-import { IconButton } from '../buttons/IconButton';
-import { Column, Row } from '../layout/Stack';
-import { TextBlock } from '../text/TextBlock';
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
-const ENTRY_OFFSET = 48;
-const ENTRY_DURATION_MS = 180;
+/** The open nested sheets by id, lowest first. */
+type Layers = ReadonlyMap<string, SheetPanelProps>;
+type SetLayers = Dispatch<SetStateAction<Layers>>;
 
-interface SheetPanelProps {
-  title: string;
-  subtitle?: string;
-  icon?: LucideIcon;
-  tone?: Tone;
-  onClose: () => void;
-  /** Gives the sheet its full height and leaves scrolling to a list in `children`. */
-  hasList?: boolean;
-  /** Stays visible below the content and above the keyboard. */
-  footer?: ReactNode;
-  children?: ReactNode;
+const SetLayersContext = createContext<SetLayers | null>(null);
+
+interface SheetLayerProps {
+  panel: SheetPanelProps;
+  isCovered: boolean;
 }
 
-function SheetPanel({
-  title,
-  subtitle,
-  icon,
-  tone,
-  onClose,
-  hasList = false,
-  footer,
-  children,
-}: SheetPanelProps): JSX.Element {
-  const { t } = useTranslation('common');
+function SheetLayer({ panel, isCovered }: SheetLayerProps): JSX.Element {
   const { colors } = useTheme();
-  const { top, bottom } = useSafeAreaInsets();
-  const translateY = useSharedValue(ENTRY_OFFSET);
-
-  useEffect(() => {
-    translateY.set(withTiming(0, { duration: ENTRY_DURATION_MS }));
-  }, [translateY]);
-
   return (
-    <Animated.View
-      style={[
-        styles.panel,
-        hasList && styles.fill,
-        {
-          backgroundColor: colors.sheet,
-          marginTop: top + SPACING.xl,
-          paddingBottom: bottom + SPACING.lg,
-          transform: [{ translateY }],
-        },
-      ]}
+    <View
+      aria-hidden={isCovered}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
     >
-      <Row style={styles.gutters}>
-        {icon && <IconCircle icon={icon} tone={tone} />}
-        <TextBlock
-          isHeading
-          variant="title"
-          title={title}
-          subtitle={subtitle}
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={panel.onClose}
+          style={StyleSheet.absoluteFill}
         />
-        <IconButton
-          icon={X}
-          label={t('close')}
-          variant="filled"
-          onPress={onClose}
-        />
-      </Row>
-      {hasList ? (
-        <Column style={[styles.gutters, styles.fill]}>{children}</Column>
-      ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-        >
-          <Column gap="lg" style={styles.gutters}>
-            {children}
-          </Column>
-        </ScrollView>
-      )}
-      {footer !== undefined && <Column style={styles.gutters}>{footer}</Column>}
-    </Animated.View>
+        <SheetPanel {...panel} />
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 
-interface ModalSheetProps extends SheetPanelProps {
-  isVisible: boolean;
+interface OutermostSheetProps {
+  panel: SheetPanelProps;
 }
 
-/** iOS presents one sibling modal at a time, so a sheet that opens from this one goes in `children`. */
-export function ModalSheet({
-  isVisible,
-  ...panelProps
-}: ModalSheetProps): JSX.Element | null {
-  const { colors } = useTheme();
-  if (!isVisible) {
-    return null;
-  }
+// Nested sheets share this Modal: when two nested Modals unmount together, iOS
+// dismisses only the inner one, and the outer one then blocks every touch.
+function OutermostSheet({ panel }: OutermostSheetProps): JSX.Element {
+  const [layers, setLayers] = useState<Layers>(new Map());
+  const topPanel = [...layers.values()].at(-1) ?? panel;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={panelProps.title}
-      onRequestClose={panelProps.onClose}
+      aria-label={topPanel.title}
+      onRequestClose={topPanel.onClose}
     >
-      <View style={[styles.fill, { backgroundColor: colors.scrim }]}>
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={panelProps.onClose}
-            style={StyleSheet.absoluteFill}
-          />
-          <SheetPanel {...panelProps} />
-        </KeyboardAvoidingView>
-      </View>
+      <SetLayersContext value={setLayers}>
+        <SheetLayer panel={panel} isCovered={panel !== topPanel} />
+        {[...layers].map(([id, layer]) => (
+          <SheetLayer key={id} panel={layer} isCovered={layer !== topPanel} />
+        ))}
+      </SetLayersContext>
     </Modal>
   );
 }
 
+interface NestedSheetProps {
+  panel: SheetPanelProps;
+  setLayers: SetLayers;
+}
+
+function NestedSheet({ panel, setLayers }: NestedSheetProps): null {
+  const id = useId();
+
+  useLayoutEffect(() => {
+    setLayers(layers => new Map(layers).set(id, panel));
+  }, [id, panel, setLayers]);
+
+  useLayoutEffect(
+    () => () =>
+      setLayers(
+        layers => new Map([...layers].filter(([layerId]) => layerId !== id)),
+      ),
+    [id, setLayers],
+  );
+
+  return null;
+}
+
+interface ModalSheetProps extends SheetPanelProps {
+  isVisible: boolean;
+}
+
+/**
+ * A sheet that opens from another one goes in that one's `children`. Its content
+ * sees only the contexts that are provided above the outermost sheet.
+ */
+export function ModalSheet({
+  isVisible,
+  ...panel
+}: ModalSheetProps): JSX.Element | null {
+  const setLayers = useContext(SetLayersContext);
+  if (!isVisible) {
+    return null;
+  }
+  return setLayers === null ? (
+    <OutermostSheet panel={panel} />
+  ) : (
+    <NestedSheet panel={panel} setLayers={setLayers} />
+  );
+}
+
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   container: { flex: 1, justifyContent: 'flex-end' },
-  panel: {
-    flexShrink: 1,
-    gap: SPACING.lg,
-    paddingTop: SPACING.lg + SPACING.xs,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-  },
-  gutters: { paddingHorizontal: SPACING.lg },
 });
