@@ -50,9 +50,9 @@ export async function readOrganisationDocuments<
   return snapshot.docs.map(document => document.data());
 }
 
-/** Sheets nest, so this is the one on top. */
+/** The innermost of nested sheets. It gets the dialog role only after it has faded in. */
 export function findTopSheet(page: Page): Locator {
-  return page.getByRole('dialog').last();
+  return page.locator('[aria-modal="true"]').last();
 }
 
 export function pressTopSheetButton(page: Page, name: string): Promise<void> {

@@ -99,6 +99,8 @@ export function PeopleSheet({
         snapPoints={snapPoints}
         topInset={topInset}
         enableDynamicSizing={false}
+        // The button moves as a snap starts. A drag that ends on a snap point has no animation.
+        onAnimate={(_fromIndex, toIndex) => setSnapIndex(toIndex)}
         onChange={setSnapIndex}
         handleComponent={SheetHandle}
         backgroundComponent={SheetBackground}
