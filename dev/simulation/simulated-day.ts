@@ -11,6 +11,7 @@ const SPEED_MPS = 11;
 
 /** `readProfile` reads User, Organisation, Settings and Consent. */
 const REQUESTS_PER_PROFILE = 4;
+const REQUESTS_PER_USER_AND_SETTINGS = 2;
 
 export interface DayCounts {
   fixCount: number;
@@ -39,11 +40,15 @@ export async function simulateDay(seed: number): Promise<DayCounts> {
   const { controls, device, link } = phone;
   const { startWatch } = device.locationSource;
   let fixCount = 0;
-  device.locationSource.startWatch = (options, onFix) =>
-    startWatch(options, fix => {
-      fixCount += 1;
-      onFix(fix);
-    });
+  device.locationSource.startWatch = (options, onFix, onError) =>
+    startWatch(
+      options,
+      fix => {
+        fixCount += 1;
+        onFix(fix);
+      },
+      onError,
+    );
 
   const tripsMs = splitDuration(DRIVING_MS, TRIP_COUNT, seed);
   const visitsMs = splitDuration(SHIFT_MS - DRIVING_MS, TRIP_COUNT, seed + 1);
@@ -67,6 +72,8 @@ export async function simulateDay(seed: number): Promise<DayCounts> {
     uploadCount: countRequests('batch'),
     recordCount: countRequests('record'),
     readCount:
-      countRequests('read') + REQUESTS_PER_PROFILE * countRequests('profile'),
+      countRequests('read') +
+      REQUESTS_PER_PROFILE * countRequests('profile') +
+      REQUESTS_PER_USER_AND_SETTINGS * countRequests('userAndSettings'),
   };
 }

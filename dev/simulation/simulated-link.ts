@@ -1,6 +1,8 @@
 // One phone's connection to the simulated server, with its faults and a request log.
 import { DomainError } from '../../domain/errors';
 import { observeValue } from '../../src/services/observable';
+import type { ProfileScope } from '../../src/services/session/session-contract';
+import type { Profile } from '../../src/services/session/session-state';
 import type { CreateSyncGateway } from '../../src/services/sync/sync-gateway';
 import type { SimulatedServer } from './simulated-server';
 
@@ -8,7 +10,7 @@ import type { SimulatedServer } from './simulated-server';
 type LinkFault = 'none' | 'unreachable' | 'hung' | 'responseLost';
 
 interface LoggedRequest {
-  kind: 'batch' | 'record' | 'consent' | 'profile' | 'read';
+  kind: 'batch' | 'record' | 'consent' | 'profile' | 'userAndSettings' | 'read';
   time: number;
   pointCount: number;
 }
@@ -70,8 +72,15 @@ export function createSimulatedLink(
   return {
     createGateway,
     requests,
-    readProfile: (userId: string) =>
-      send('profile', () => server.readProfile(userId)),
+    /** As the session service does, it keeps the parts of `current` that are outside `scope`. */
+    async readProfile(current: Profile, scope: ProfileScope): Promise<Profile> {
+      const kind = scope === 'all' ? 'profile' : scope;
+      const profile = await send(kind, () =>
+        server.readProfile(current.user.id),
+      );
+      const { user, settings } = profile;
+      return scope === 'all' ? profile : { ...current, user, settings };
+    },
     setFault: (nextFault: LinkFault) => {
       fault = nextFault;
     },

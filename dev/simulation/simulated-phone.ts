@@ -8,6 +8,7 @@ import { createI18n } from '../../src/i18n/create-i18n';
 import type { LocationFix } from '../../src/services/device/location-source';
 import { toFailure } from '../../src/services/firebase/failures';
 import { createObservable } from '../../src/services/observable';
+import type { ProfileScope } from '../../src/services/session/session-contract';
 import type { SessionState } from '../../src/services/session/session-state';
 import { createTrackingCommands } from '../../src/services/tracking/tracking-commands';
 import type { TrackingSnapshot } from '../../src/services/tracking/tracking-contract';
@@ -76,11 +77,11 @@ export async function startPhone(options: PhoneOptions = {}) {
     profile: server.readProfile(user.id),
   });
 
-  async function refreshProfile(): Promise<void> {
+  async function refreshProfile(scope: ProfileScope = 'all'): Promise<void> {
     const state = session.getValue();
     try {
       if (state.status === 'signedIn') {
-        const profile = await link.readProfile(state.profile.user.id);
+        const profile = await link.readProfile(state.profile, scope);
         session.setValue({ status: 'signedIn', profile });
       }
     } catch (error) {

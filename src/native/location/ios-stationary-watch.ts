@@ -18,12 +18,13 @@ const MIN_IDLE_DURATION_MS = MINUTE_MS;
 export function startStationaryWatch(
   intervalMs: number,
   onFix: FixListener,
+  onError: () => void,
 ): Unsubscribe {
-  let stopPhase = startSampling(handleSample);
+  let stopPhase = startSampling(handleSample, onError);
 
   function handleSample(sample: LocationFix | null): void {
     stopPhase();
-    stopPhase = startIdling(sample, intervalMs, handleSampleDue);
+    stopPhase = startIdling(sample, intervalMs, handleSampleDue, onError);
     // Last, because the listener may stop or replace this watch.
     if (sample !== null) {
       onFix(sample);
@@ -32,7 +33,7 @@ export function startStationaryWatch(
 
   function handleSampleDue(): void {
     stopPhase();
-    stopPhase = startSampling(handleSample);
+    stopPhase = startSampling(handleSample, onError);
   }
 
   return () => stopPhase();
@@ -41,12 +42,12 @@ export function startStationaryWatch(
 /** Ends with the first precise fix, or at the timeout with the best one so far. */
 function startSampling(
   onSample: (sample: LocationFix | null) => void,
+  onError: () => void,
 ): Unsubscribe {
   const startedAt = Date.now();
   let bestFix: LocationFix | null = null;
 
-  const timeoutId = setTimeout(() => onSample(bestFix), SAMPLE_TIMEOUT_MS);
-  const stopWatch = watchPosition({ enableHighAccuracy: true }, fix => {
+  function handleFix(fix: LocationFix): void {
     const isCached = fix.ts < startedAt;
     if (isCached || fix.accuracyM < 0) {
       return;
@@ -57,7 +58,14 @@ function startSampling(
     if (fix.accuracyM <= SPAN_RADIUS_M) {
       onSample(fix);
     }
-  });
+  }
+
+  const timeoutId = setTimeout(() => onSample(bestFix), SAMPLE_TIMEOUT_MS);
+  const stopWatch = watchPosition(
+    { enableHighAccuracy: true },
+    handleFix,
+    onError,
+  );
 
   return () => {
     clearTimeout(timeoutId);
@@ -69,15 +77,22 @@ function startIdling(
   lastSample: LocationFix | null,
   intervalMs: number,
   onSampleDue: () => void,
+  onError: () => void,
 ): Unsubscribe {
   const earliestSampleTime = Date.now() + MIN_IDLE_DURATION_MS;
 
-  const timeoutId = setTimeout(onSampleDue, intervalMs);
-  const stopWatch = watchPosition({ enableHighAccuracy: false }, fix => {
+  function handleFix(fix: LocationFix): void {
     if (fix.ts >= earliestSampleTime && hasMoved(lastSample, fix)) {
       onSampleDue();
     }
-  });
+  }
+
+  const timeoutId = setTimeout(onSampleDue, intervalMs);
+  const stopWatch = watchPosition(
+    { enableHighAccuracy: false },
+    handleFix,
+    onError,
+  );
 
   return () => {
     clearTimeout(timeoutId);

@@ -35,7 +35,11 @@ function setUpSource(operatingSystem: 'android' | 'ios') {
     return native.startObserving.mock.lastCall[0].enableHighAccuracy;
   }
 
-  return { source, native, emitPosition, isGpsOn, onFix: jest.fn() };
+  function emitError(): void {
+    DeviceEventEmitter.emit('geolocationError', { code: 1 });
+  }
+
+  return { source, native, emitPosition, emitError, isGpsOn, onFix: jest.fn() };
 }
 
 beforeEach(() => jest.useFakeTimers({ now: START_TIME }));
@@ -69,6 +73,19 @@ describe.each(['android', 'ios'] as const)('on %s', operatingSystem => {
       ],
     ]);
   });
+
+  test.each([MOVING, STATIONARY])(
+    'an error reaches onError when isStationary is $isStationary',
+    options => {
+      const { source, emitError, onFix } = setUpSource(operatingSystem);
+      const onError = jest.fn();
+      source.startWatch(options, onFix, onError);
+
+      emitError();
+
+      expect(onError.mock.calls).toEqual([[]]);
+    },
+  );
 
   test('a second watch replaces the first', () => {
     const { source, native, emitPosition, onFix } =

@@ -25,9 +25,9 @@ export function createLocationSource(): LocationSource {
 
   configureGeolocation();
   return {
-    startWatch(options, onFix) {
+    startWatch(options, onFix, onError) {
       stopWatch();
-      stopActiveWatch = startPlatformWatch(options, onFix);
+      stopActiveWatch = startPlatformWatch(options, onFix, onError);
     },
     stopWatch,
   };
@@ -36,6 +36,7 @@ export function createLocationSource(): LocationSource {
 function startAndroidWatch(
   { fixIntervalSec }: WatchOptions,
   onFix: FixListener,
+  onError: () => void,
 ): Unsubscribe {
   const interval = Math.round(fixIntervalSec * SECOND_MS);
   // Fixes arrive a little early too. Dropping one would double the gap.
@@ -44,18 +45,21 @@ function startAndroidWatch(
     { enableHighAccuracy: true, interval, fastestInterval },
     // Without Play Services the library delivers a fix every second.
     throttleFixes(fastestInterval, onFix),
+    onError,
   );
 }
 
 function startIosWatch(
   { fixIntervalSec, isStationary }: WatchOptions,
   onFix: FixListener,
+  onError: () => void,
 ): Unsubscribe {
   const intervalMs = fixIntervalSec * SECOND_MS;
   return isStationary
-    ? startStationaryWatch(intervalMs, onFix)
+    ? startStationaryWatch(intervalMs, onFix, onError)
     : watchPosition(
         { enableHighAccuracy: true },
         throttleFixes(intervalMs, onFix),
+        onError,
       );
 }

@@ -23,11 +23,12 @@ export function configureGeolocation(): void {
 export function watchPosition(
   options: GeolocationOptions,
   onFix: FixListener,
+  onError: () => void,
 ): Unsubscribe {
   const watchId = Geolocation.watchPosition(
     position => onFix(toLocationFix(position)),
-    // A watch outlives signal loss, and the engine reads permissions itself.
-    () => undefined,
+    // The cause is left out, because the engine reads the permissions itself.
+    () => onError(),
     // A native distance filter would withhold the fixes of a phone at rest.
     { ...options, distanceFilter: 0, maximumAge: 0 },
   );

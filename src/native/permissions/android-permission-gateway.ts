@@ -15,7 +15,7 @@ import type {
 import { TRACKING_CHANNEL_ID } from '../notifications/notification-content';
 import {
   canShowTrackingNotification,
-  requestNotificationPermission,
+  promptForNotifications,
 } from './notification-permission';
 
 const {
@@ -48,7 +48,7 @@ export const androidPermissionGateway: PermissionGateway = {
 
   async request(permission) {
     if (permission === 'notifications') {
-      return requestNotificationPermission();
+      return promptForNotifications();
     }
     // Android ignores a request for fine without coarse, or for background with either.
     await requestMultiple(

@@ -10,7 +10,7 @@ import {
 import type { PermissionGateway } from '../../services/device/permission-gateway';
 import {
   canShowTrackingNotification,
-  requestNotificationPermission,
+  promptForNotifications,
 } from './notification-permission';
 
 const { LOCATION_ALWAYS, LOCATION_WHEN_IN_USE } = PERMISSIONS.IOS;
@@ -39,7 +39,7 @@ export const iosPermissionGateway: PermissionGateway = {
 
   async request(permission) {
     if (permission === 'notifications') {
-      return requestNotificationPermission();
+      return promptForNotifications();
     }
     // Asked first, Always reports a provisional grant that nobody has given.
     if ((await request(LOCATION_WHEN_IN_USE)) !== RESULTS.GRANTED) {

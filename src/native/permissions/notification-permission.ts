@@ -11,7 +11,7 @@ export async function canShowTrackingNotification(): Promise<boolean> {
   );
 }
 
-export async function requestNotificationPermission(): Promise<boolean> {
+export async function promptForNotifications(): Promise<boolean> {
   await notifee.requestPermission({ alert: true, sound: true, badge: false });
   return canShowTrackingNotification();
 }

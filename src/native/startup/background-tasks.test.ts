@@ -42,20 +42,20 @@ test('an action pressed while the app is dead reaches the engine once it has sta
 });
 
 test('the headless task refreshes tracking', async () => {
-  const refresh = jest.fn().mockResolvedValue(undefined);
+  const refreshAndSync = jest.fn().mockResolvedValue(undefined);
   const { runHeadlessTask } = setUpTasks(async () => ({
-    tracking: { refresh },
+    tracking: { refreshAndSync },
   }));
 
   await runHeadlessTask('RefreshTracking');
 
-  expect(refresh).toHaveBeenCalledTimes(1);
+  expect(refreshAndSync).toHaveBeenCalledTimes(1);
 });
 
 test('a failed refresh is reported, and the task ends', async () => {
   const error = new Error('failed');
   const { runHeadlessTask, crashReporter } = setUpTasks(async () => ({
-    tracking: { refresh: () => Promise.reject(error) },
+    tracking: { refreshAndSync: () => Promise.reject(error) },
   }));
 
   await runHeadlessTask('RefreshTracking');

@@ -30,12 +30,13 @@ export function registerBackgroundTasks(
     return runTask('notificationEvent', () => dispatchNotifeeEvent(event));
   }
 
-  // The service and its JavaScript timers run until `stopForegroundService`.
+  // In the background, Android runs JavaScript timers, which `fetch` needs, only during a task.
   notifee.registerForegroundService(() => new Promise(() => undefined));
   notifee.onBackgroundEvent(handleNotifeeEvent);
   notifee.onForegroundEvent(event => void handleNotifeeEvent(event));
   AppRegistry.registerHeadlessTask(
     REFRESH_TASK_NAME,
-    () => () => runTask('refreshTask', runtime => runtime.tracking.refresh()),
+    () => () =>
+      runTask('refreshTask', runtime => runtime.tracking.refreshAndSync()),
   );
 }

@@ -16,10 +16,14 @@ export interface WatchOptions {
 }
 
 export interface LocationSource {
-  /** Delivers about one fix per `fixIntervalSec`. Replaces any active watch. */
+  /**
+   * Delivers about one fix per `fixIntervalSec`. Replaces any active watch.
+   * `onError` can mean a lost signal or a lost permission. The watch stays active.
+   */
   startWatch: (
     options: WatchOptions,
     onFix: (fix: LocationFix) => void,
+    onError: () => void,
   ) => void;
   stopWatch: () => void;
 }

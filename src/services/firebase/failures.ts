@@ -6,6 +6,7 @@ import {
   type ErrorReason,
   type Failure,
 } from '../../../domain/errors';
+import type { CrashReporter } from '../device/device';
 
 // Firestore Lite reports a failed request as `unknown`, and Functions as `internal`.
 const REASONS_BY_CODE: Record<string, ErrorReason> = {
@@ -47,6 +48,17 @@ export function toFailure(error: unknown): Failure {
     );
   }
   return failureSchema.safeParse(error).data ?? { reason: 'unexpected' };
+}
+
+/** For requests that no screen waits for. A network failure or a refusal is not a defect. */
+export function reportIfUnexpected(
+  crashReporter: CrashReporter,
+  error: unknown,
+  context: string,
+): void {
+  if (toFailure(error).reason === 'unexpected') {
+    crashReporter.recordError(error, context);
+  }
 }
 
 /** Firestore Lite has no timeout of its own, so a hung connection would wait for ever. */

@@ -47,6 +47,8 @@ export interface FirebaseClient {
 }
 
 export function createFirebaseClient(config: FirebaseConfig): FirebaseClient {
+  // Firestore Lite logs the body of a failed request, and so its coordinates.
+  firestoreLite.setLogLevel('silent');
   const app = initializeApp(config.options, config.appName);
   const client: FirebaseClient = {
     auth: initializeAuth(app, { persistence: config.authPersistence }),

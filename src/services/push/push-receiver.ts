@@ -4,7 +4,7 @@ import { queryOrganisation, type MemberScope } from '../data/member-scope';
 import type { KeyValueStore } from '../device/key-value-store';
 import type { MessageNotifier } from '../device/notifiers';
 import { callFunction } from '../firebase/call-function';
-import { toFailure } from '../firebase/failures';
+import { reportIfUnexpected } from '../firebase/failures';
 import type { Unsubscribe } from '../observable';
 
 interface PushReceiverDependencies extends MemberScope {
@@ -27,9 +27,7 @@ export function startPushReceiver(
   const shownUntilKey = `push.shownUntil.${user.id}`;
 
   function reportError(error: unknown): void {
-    if (toFailure(error).reason === 'unexpected') {
-      crashReporter.recordError(error, 'receive push');
-    }
+    reportIfUnexpected(crashReporter, error, 'receive push');
   }
 
   const token =

@@ -10,12 +10,16 @@ import {
 } from '../../../domain/errors';
 import type { ForegroundMonitor } from '../device/device';
 import type { KeyValueStore } from '../device/key-value-store';
-import { rejectAfterTimeout, toFailure } from '../firebase/failures';
+import {
+  rejectAfterTimeout,
+  reportIfUnexpected,
+  toFailure,
+} from '../firebase/failures';
 import type { ListenerDependencies } from '../firebase/live-source';
 import { createObservable, type Unsubscribe } from '../observable';
 import { listenToProfile } from './profile-listener';
-import { readProfile } from './profile-reader';
-import type { SessionService } from './session-contract';
+import { readProfile, readUserAndSettings } from './profile-reader';
+import type { ProfileScope, SessionService } from './session-contract';
 import {
   profileSchema,
   type Profile,
@@ -50,14 +54,14 @@ export function createSessionService(
   const state = createObservable(readInitialState(store));
   let stopListening: Unsubscribe | null = null;
 
-  function getProfile(): Profile | null {
+  function getSignedInProfile(): Profile | null {
     const current = state.getValue();
     return current.status === 'signedIn' ? current.profile : null;
   }
 
   function setProfile(profile: Profile): void {
     const json = JSON.stringify(profile);
-    if (json !== JSON.stringify(getProfile())) {
+    if (json !== JSON.stringify(getSignedInProfile())) {
       store.set(PROFILE_KEY, json);
       state.setValue({ status: 'signedIn', profile });
     }
@@ -66,12 +70,13 @@ export function createSessionService(
 
   /** Listeners keep the radio awake, so they run in the foreground only. */
   function updateListener(): void {
-    const profile = getProfile();
+    const profile = getSignedInProfile();
     if (profile && auth.currentUser && foregroundMonitor.getValue()) {
       stopListening ??= listenToProfile(
         dependencies,
         profile.user,
-        change => setProfile({ ...(getProfile() ?? profile), ...change }),
+        change =>
+          setProfile({ ...(getSignedInProfile() ?? profile), ...change }),
         error => void endSessionIfAccessEnded(error),
       );
     } else {
@@ -91,17 +96,21 @@ export function createSessionService(
     const failure = toFailure(error);
     if (ACCESS_ENDED_REASONS.includes(failure.reason)) {
       await endSession(failure);
-    } else if (failure.reason === 'unexpected') {
-      crashReporter.recordError(error, 'read profile');
+    } else {
+      reportIfUnexpected(crashReporter, error, 'read profile');
     }
   }
 
-  async function loadProfile(userId: string): Promise<void> {
-    const profileBefore = getProfile();
-    const loaded = await rejectAfterTimeout(
-      readProfile(firebase.firestoreLite, userId),
-      PROFILE_TIMEOUT_MS,
-    );
+  async function loadProfile(
+    userId: string,
+    scope: ProfileScope = 'all',
+  ): Promise<void> {
+    const profileBefore = getSignedInProfile();
+    const request =
+      scope === 'userAndSettings' && profileBefore?.user.id === userId
+        ? readUserAndSettings(firebase.firestoreLite, profileBefore)
+        : readProfile(firebase.firestoreLite, userId);
+    const loaded = await rejectAfterTimeout(request, PROFILE_TIMEOUT_MS);
     if (auth.currentUser?.uid === userId) {
       setProfile({ ...loaded, ...getChangesSince(profileBefore) });
     }
@@ -109,7 +118,7 @@ export function createSessionService(
 
   /** What the listeners delivered during a read may be newer than its result. */
   function getChangesSince(earlier: Profile | null): Partial<Profile> {
-    const current = getProfile();
+    const current = getSignedInProfile();
     return Object.fromEntries(
       Object.entries(current ?? {}).filter(
         ([key, value]) => earlier && value !== earlier[key as keyof Profile],
@@ -133,7 +142,7 @@ export function createSessionService(
       );
     } else if (status === 'restoring') {
       await loadProfile(userId).catch(error => endSession(toFailure(error)));
-    } else if (userId === getProfile()?.user.id) {
+    } else if (userId === getSignedInProfile()?.user.id) {
       updateListener();
     } else {
       // Another browser tab signed in as someone else.
@@ -162,13 +171,13 @@ export function createSessionService(
       }
     },
     signOut: () => endSession(null),
-    async refreshProfile() {
+    async refreshProfile(scope) {
       const userId = await waitForAuth();
       if (userId === null) {
         throw new DomainError('signInRequired');
       }
       try {
-        await loadProfile(userId);
+        await loadProfile(userId, scope);
       } catch (error) {
         await endSessionIfAccessEnded(error);
         throw error;

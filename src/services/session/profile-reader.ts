@@ -10,6 +10,7 @@ import {
   type Firestore,
 } from 'firebase/firestore/lite';
 import { DomainError } from '../../../domain/errors';
+import { settingsSchema } from '../../../domain/schemas/settings';
 import { userSchema, type User } from '../../../domain/schemas/user';
 import { profileSchema, type Profile } from './session-state';
 
@@ -26,14 +27,31 @@ export function assertActive(user: User | null): asserts user is User {
   }
 }
 
+async function readActiveUser(
+  firestore: Firestore,
+  userId: string,
+): Promise<User> {
+  const snapshot = await getDoc(doc(firestore, 'User', userId));
+  const user = userSchema.nullable().parse(snapshot.data() ?? null);
+  assertActive(user);
+  return user;
+}
+
+/** The organisation and the consent stay those of `profile`. */
+export async function readUserAndSettings(
+  firestore: Firestore,
+  profile: Profile,
+): Promise<Profile> {
+  const user = await readActiveUser(firestore, profile.user.id);
+  const settings = await getDoc(doc(firestore, 'Settings', user.orgId));
+  return { ...profile, user, settings: settingsSchema.parse(settings.data()) };
+}
+
 export async function readProfile(
   firestore: Firestore,
   userId: string,
 ): Promise<Profile> {
-  const userSnapshot = await getDoc(doc(firestore, 'User', userId));
-  const user = userSchema.nullable().parse(userSnapshot.data() ?? null);
-  assertActive(user);
-
+  const user = await readActiveUser(firestore, userId);
   const [organisation, settings, consents] = await Promise.all([
     getDoc(doc(firestore, 'Organisation', user.orgId)),
     getDoc(doc(firestore, 'Settings', user.orgId)),

@@ -70,6 +70,21 @@ test('a refresh in the background finds a deactivation', async () => {
   expect(session.getValue().status).toBe('signedOut');
 });
 
+test('a refresh of the user and the settings keeps the rest of the profile', async () => {
+  const { employee, controls, session, updateDocument } =
+    await signInEmployee();
+  await controls.setForeground(false);
+  const { profile } = session.getValue();
+  await updateDocument(`Settings/${employee.orgId}`, { intervalSec: 120 });
+
+  await session.refreshProfile('userAndSettings');
+
+  expect(session.getValue().profile).toEqual({
+    ...profile,
+    settings: { ...profile.settings, intervalSec: 120 },
+  });
+});
+
 test('a restart has the stored profile before Auth resolves', async () => {
   const { employee, device } = await signInEmployee();
 

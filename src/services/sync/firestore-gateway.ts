@@ -8,7 +8,6 @@ import {
   query,
   serverTimestamp,
   setDoc,
-  setLogLevel,
   updateDoc,
   where,
   writeBatch,
@@ -67,8 +66,6 @@ export function createFirestoreGateway(
   { id: userId, orgId }: Pick<User, 'id' | 'orgId'>,
 ): SyncGateway {
   const { auth, firestoreLite: firestore } = dependencies.firebase;
-  // Firestore Lite logs the body of a failed request, and so its coordinates.
-  setLogLevel('silent');
 
   /** The rules deny a request without this user's token, which is not a refusal of its data. */
   async function runSignedIn<Result>(

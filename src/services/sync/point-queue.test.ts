@@ -66,7 +66,10 @@ test('a point appended during an upload stays pending', () => {
 test('rejected points stay apart after a restart', () => {
   const { queue, openQueue } = setUpQueue(501);
 
-  queue.markRejected(readBatch(queue), 'forbidden');
+  queue.markRejected(readBatch(queue), {
+    reason: 'forbidden',
+    rejectedAt: getTs(0),
+  });
 
   const reopened = openQueue();
   expect(reopened.getRejectedCount()).toBe(500);
@@ -75,7 +78,10 @@ test('rejected points stay apart after a restart', () => {
 
 test('retried points come before newer ones', () => {
   const { queue } = setUpQueue(2);
-  queue.markRejected(readBatch(queue), 'forbidden');
+  queue.markRejected(readBatch(queue), {
+    reason: 'forbidden',
+    rejectedAt: getTs(0),
+  });
   queue.append(buildStoredPoint(2));
 
   queue.retryRejected();
@@ -97,7 +103,10 @@ test('a purge removes synced points before the given time only', () => {
 
 test('a purge keeps pending and rejected points of any age', () => {
   const { queue } = setUpQueue(502);
-  queue.markRejected(readBatch(queue), 'forbidden');
+  queue.markRejected(readBatch(queue), {
+    reason: 'forbidden',
+    rejectedAt: getTs(0),
+  });
 
   queue.purgeSynced(Infinity);
   queue.retryRejected();
@@ -108,7 +117,10 @@ test('a purge keeps pending and rejected points of any age', () => {
 
 test('points that sync after the purge passed them leave storage', () => {
   const { queue, store } = setUpQueue(1);
-  queue.markRejected(readBatch(queue), 'forbidden');
+  queue.markRejected(readBatch(queue), {
+    reason: 'forbidden',
+    rejectedAt: getTs(0),
+  });
   queue.purgeSynced(Infinity);
   queue.retryRejected();
 
@@ -119,7 +131,10 @@ test('points that sync after the purge passed them leave storage', () => {
 
 test('a removal updates the pending and rejected counts', () => {
   const { queue } = setUpQueue(504);
-  queue.markRejected(readBatch(queue), 'forbidden');
+  queue.markRejected(readBatch(queue), {
+    reason: 'forbidden',
+    rejectedAt: getTs(0),
+  });
 
   queue.removeWhere(({ ts }) => ts >= getTs(499) && ts <= getTs(500));
 
@@ -131,9 +146,22 @@ test('a batch read before a removal is not marked', () => {
   const batch = readBatch(queue);
 
   queue.removeWhere(({ ts }) => ts === getTs(2));
-  queue.markRejected(batch, 'forbidden');
+  queue.markRejected(batch, { reason: 'forbidden', rejectedAt: getTs(0) });
 
   expect([queue.getRejectedCount(), queue.getPendingCount()]).toEqual([0, 2]);
+});
+
+test('purgeRejected removes rejected points before its time, and no pending one', () => {
+  const { queue } = setUpQueue(3);
+  queue.markRejected(readBatch(queue), {
+    reason: 'forbidden',
+    rejectedAt: getTs(9),
+  });
+  fillQueue(queue, 1);
+
+  queue.purgeRejected(getTs(2));
+
+  expect([queue.getRejectedCount(), queue.getPendingCount()]).toEqual([1, 1]);
 });
 
 test('a malformed point does not block the others', () => {

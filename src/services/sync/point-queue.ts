@@ -8,9 +8,10 @@ import {
   queueCursorSchema,
   sumPointCounts,
   takeRange,
+  type HeldRange,
   type SequenceRange,
 } from './queue-cursor';
-import type { RejectionReason } from './rejection';
+import type { Rejection } from './rejection';
 import { openStoredValue, type StorageDependencies } from './stored-value';
 
 export interface PointBatch {
@@ -114,20 +115,28 @@ export function openPointQueue(dependencies: StorageDependencies) {
     return remainingCount;
   }
 
+  /** Returns the held ranges that still have points. */
+  function removeInHeldRanges(
+    shouldRemove: (point: StoredPoint, range: HeldRange) => boolean,
+  ): HeldRange[] {
+    return cursor
+      .get()
+      .heldRanges.map(range => ({
+        ...range,
+        pointCount: removeInRange(range, point => shouldRemove(point, range)),
+      }))
+      .filter(range => range.pointCount > 0);
+  }
+
   /** Removes matching points, whether synced, pending or rejected. It reads every point. */
   function removeWhere(shouldRemove: PointPredicate): void {
-    const { oldest, head, heldRanges } = cursor.get();
+    const { oldest, head } = cursor.get();
     const unsentRange = { start: head, end: log.getTail() };
     removeInRange({ start: oldest, end: head }, shouldRemove);
     const unsentCount = removeInRange(unsentRange, shouldRemove);
     cursor.update({
       gapCount: unsentRange.end - head - unsentCount,
-      heldRanges: heldRanges
-        .map(range => ({
-          ...range,
-          pointCount: removeInRange(range, shouldRemove),
-        }))
-        .filter(range => range.pointCount > 0),
+      heldRanges: removeInHeldRanges(shouldRemove),
     });
     removalCount += 1;
     dependencies.store.trim();
@@ -152,6 +161,17 @@ export function openPointQueue(dependencies: StorageDependencies) {
     }
   }
 
+  /** Removes rejected points from before `time`. A clock that was ahead makes `ts` too late, hence `rejectedAt`. */
+  function purgeRejected(time: number): void {
+    cursor.update({
+      heldRanges: removeInHeldRanges(
+        ({ ts }, { rejection, rejectedAt }) =>
+          rejection !== null && Math.min(ts, rejectedAt) < time,
+      ),
+    });
+    dependencies.store.trim();
+  }
+
   /** In the order of recording. It reads no further back than the previous work date. */
   function listPointsOf(workDate: string): StoredPoint[] {
     const points: StoredPoint[] = [];
@@ -173,6 +193,7 @@ export function openPointQueue(dependencies: StorageDependencies) {
     readBatch,
     removeWhere,
     purgeSynced,
+    purgeRejected,
     listPointsOf,
     getPendingCount,
     getRejectedCount,
@@ -193,10 +214,10 @@ export function openPointQueue(dependencies: StorageDependencies) {
       }
     },
 
-    markRejected(batch: PointBatch, reason: RejectionReason): void {
+    markRejected(batch: PointBatch, rejection: Rejection): void {
       if (isCurrent(batch)) {
         const remaining = takeRange(cursor.get(), batch.range);
-        cursor.update(holdRange(remaining, batch.range, reason));
+        cursor.update(holdRange(remaining, batch.range, rejection));
       }
     },
 

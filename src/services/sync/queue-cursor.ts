@@ -1,6 +1,6 @@
 // Which sequence numbers of the point log are synced, pending or rejected.
 import { z } from 'zod';
-import { rejectionReasonSchema, type RejectionReason } from './rejection';
+import { rejectionReasonSchema, type Rejection } from './rejection';
 
 /** From `start` up to, and not including, `end`. Gaps do not count as points. */
 const sequenceRangeSchema = z.object({
@@ -19,10 +19,15 @@ export const queueCursorSchema = z.object({
   gapCount: z.int(),
   /** Unsynced points before `head`, oldest first. With a null `rejection` they are pending again. */
   heldRanges: z.array(
-    sequenceRangeSchema.extend({ rejection: rejectionReasonSchema.nullable() }),
+    sequenceRangeSchema.extend({
+      rejection: rejectionReasonSchema.nullable(),
+      /** The server's time of the latest rejection in the range. */
+      rejectedAt: z.number(),
+    }),
   ),
 });
 type QueueCursor = z.output<typeof queueCursorSchema>;
+export type HeldRange = QueueCursor['heldRanges'][number];
 
 export const INITIAL_CURSOR: QueueCursor = {
   oldest: 0,
@@ -80,16 +85,17 @@ export function takeRange(
 export function holdRange(
   cursor: QueueCursor,
   rejected: SequenceRange,
-  rejection: RejectionReason,
+  { reason, rejectedAt }: Rejection,
 ): QueueCursor {
   const adjacent = cursor.heldRanges.find(
-    range => range.end === rejected.start && range.rejection === rejection,
+    range => range.end === rejected.start && range.rejection === reason,
   );
   const held = {
     start: adjacent?.start ?? rejected.start,
     end: rejected.end,
     pointCount: (adjacent?.pointCount ?? 0) + rejected.pointCount,
-    rejection,
+    rejection: reason,
+    rejectedAt,
   };
   const heldRanges = [
     ...cursor.heldRanges.filter(range => range !== adjacent),

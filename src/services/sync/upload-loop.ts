@@ -1,7 +1,7 @@
 // When uploads run. uploader.ts decides what each one sends.
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time/durations';
 import type { Device } from '../device/device';
-import { toFailure } from '../firebase/failures';
+import { reportIfUnexpected } from '../firebase/failures';
 import type { Unsubscribe } from '../observable';
 
 export interface UploadWork {
@@ -52,9 +52,7 @@ export function createUploadLoop(
     } catch (error) {
       wait = { start: scheduler.getTime(), durationMs: retryDelayMs };
       retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
-      if (toFailure(error).reason === 'unexpected') {
-        crashReporter.recordError(error, 'upload');
-      }
+      reportIfUnexpected(crashReporter, error, 'upload');
     }
   }
 

@@ -4,7 +4,7 @@ import { isTooFarAhead } from '../../../domain/sampling/point-conditions';
 import type { Outbox, OutboxRecord } from './outbox';
 import type { StoredPoint } from './point-log';
 import type { PointBatch, PointQueue } from './point-queue';
-import { isDenial, type RejectionReason } from './rejection';
+import { isDenial, type Rejection } from './rejection';
 import type { RequestRunner } from './request-runner';
 import type { StatusReport, SyncGateway } from './sync-gateway';
 import type { UploadWork } from './upload-loop';
@@ -64,12 +64,15 @@ export function createUploader({
   async function reviewDenial(
     phoneTime: number,
     consentIds: (string | null | undefined)[],
-  ): Promise<RejectionReason> {
+  ): Promise<Rejection> {
     await reloadRestrictions(
       [...new Set(consentIds)].filter(id => typeof id === 'string'),
     );
     const serverTime = await requests.run(gateway.readServerTime);
-    return isTooFarAhead(phoneTime, serverTime) ? 'clockAhead' : 'forbidden';
+    const reason = isTooFarAhead(phoneTime, serverTime)
+      ? 'clockAhead'
+      : 'forbidden';
+    return { reason, rejectedAt: serverTime };
   }
 
   async function sendRecord(record: OutboxRecord): Promise<void> {
@@ -81,7 +84,8 @@ export function createUploader({
       outbox.markSent(record);
     } else {
       const { startedAt, endedAt } = record.document;
-      outbox.markRejected(record, await reviewDenial(endedAt ?? startedAt, []));
+      const { reason } = await reviewDenial(endedAt ?? startedAt, []);
+      outbox.markRejected(record, reason);
     }
   }
 
@@ -105,7 +109,7 @@ export function createUploader({
       }
       return;
     }
-    const reason = await reviewDenial(
+    const rejection = await reviewDenial(
       Math.max(status.sentAt, ...points.map(point => point.ts)),
       [firstPoint?.consentId, status.consentId],
     );
@@ -113,7 +117,7 @@ export function createUploader({
       outbox.markStatusSent(statusRevision);
     } else {
       // When the review removed points, this does nothing and the rest stay pending.
-      queue.markRejected(batch, reason);
+      queue.markRejected(batch, rejection);
     }
   }
 

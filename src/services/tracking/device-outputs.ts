@@ -22,9 +22,10 @@ type MessageId = 'tracking-stopped' | 'tracking-unsent';
 
 export type DeviceOutputs = ReturnType<typeof createDeviceOutputs>;
 
+/** `onWatchEvent` has no `fix` when the watch reports an error. */
 export function createDeviceOutputs(
   device: Device,
-  onFix: (fix: LocationFix) => void,
+  onWatchEvent: (fix?: LocationFix) => void,
 ) {
   const { locationSource, trackingNotifier, messageNotifier } = device;
   const { resumeController, crashReporter } = device;
@@ -79,7 +80,7 @@ export function createDeviceOutputs(
       await setOutput('watch', watch, () =>
         watch === null
           ? locationSource.stopWatch()
-          : locationSource.startWatch(watch, onFix),
+          : locationSource.startWatch(watch, onWatchEvent, onWatchEvent),
       );
       await setOutput('resume policy', policy, () =>
         resumeController.setResumePolicy(policy),

@@ -1,4 +1,5 @@
 import type { BatteryReading, Device } from '../device/device';
+import type { SessionService } from '../session/session-contract';
 import type { Profile } from '../session/session-state';
 import type { RequestRunner } from '../sync/request-runner';
 import type { SyncGateway } from '../sync/sync-gateway';
@@ -16,7 +17,7 @@ export interface EngineContext {
   readonly storage: UserStorage;
   readonly deviceId: string;
   /** Resolves once `profile` is the server's. It must not be awaited inside a queued task. */
-  readonly refreshProfile: () => Promise<void>;
+  readonly refreshProfile: SessionService['refreshProfile'];
   profile: Profile;
   /** The latest reading; null when the level is unknown. */
   battery: BatteryReading | null;

@@ -1,12 +1,13 @@
-// Keeps one engine running for the signed-in employee, and none otherwise.
+// Keeps one engine running for the signed-in employee, and only an upload for an admin.
 import type { i18n } from 'i18next';
 import type { Device } from '../device/device';
 import type { LocationFix } from '../device/location-source';
 import { createObservable, observeValue } from '../observable';
-import type { SessionService } from '../session/session-contract';
+import type { ProfileScope, SessionService } from '../session/session-contract';
 import type { Profile, SessionState } from '../session/session-state';
 import { createRequestRunner } from '../sync/request-runner';
 import type { CreateSyncGateway } from '../sync/sync-gateway';
+import { createBacklogUpload, type BacklogUpload } from './backlog-upload';
 import { createDeviceOutputs, OFF_PLAN } from './device-outputs';
 import type { EngineContext } from './engine-context';
 import { createNotificationTexts } from './notification-content';
@@ -35,6 +36,7 @@ export function createEngineHost({
   const texts = createNotificationTexts(i18nInstance);
   const outputs = createDeviceOutputs(device, requestReconcile);
   let engine: TrackingEngine | null = null;
+  let backlogUpload: BacklogUpload | null = null;
   let latestUserId: string | null = null;
   let isDisposed = false;
 
@@ -48,8 +50,8 @@ export function createEngineHost({
     enqueueTask(() => engine?.reconcile(fix));
   }
 
-  async function refreshProfile(): Promise<void> {
-    await session.refreshProfile();
+  async function refreshProfile(scope?: ProfileScope): Promise<void> {
+    await session.refreshProfile(scope);
     // A changed profile has queued its task by now.
     await runInOrder(() => undefined);
   }
@@ -88,13 +90,25 @@ export function createEngineHost({
     }
   }
 
+  function updateBacklogUpload(admin: Profile | null): void {
+    if (backlogUpload?.context.profile.user.id !== admin?.user.id) {
+      backlogUpload?.dispose();
+      backlogUpload = admin && createBacklogUpload(createContext(admin));
+    }
+    if (admin !== null) {
+      backlogUpload?.update(admin);
+    }
+  }
+
   async function followSession(state: SessionState): Promise<void> {
     const profile = state.status === 'signedIn' ? state.profile : null;
     latestUserId = profile?.user.id ?? latestUserId;
     if (profile?.user.role !== 'employee') {
       await stopEngine(state);
+      updateBacklogUpload(profile);
       return;
     }
+    updateBacklogUpload(null);
     if (engine !== null && engine.context.profile.user.id !== profile.user.id) {
       await stopEngine(state);
     }
@@ -131,12 +145,14 @@ export function createEngineHost({
 
     /** The storage of the last user who was signed in, for when no engine has it open. */
     openLatestStorage: (): UserStorage | null =>
-      latestUserId === null ? null : openUserStorage(device, latestUserId),
+      backlogUpload?.context.storage ??
+      (latestUserId === null ? null : openUserStorage(device, latestUserId)),
 
     dispose(): void {
       isDisposed = true;
       unsubscribes.forEach(unsubscribe => unsubscribe());
       engine?.dispose();
+      backlogUpload?.dispose();
       outputs.dispose();
     },
   };

@@ -1,5 +1,6 @@
 // Connects the uploader to one employee's engine.
-import { SECOND_MS } from '../../../domain/time/durations';
+import { DAY_MS, SECOND_MS } from '../../../domain/time/durations';
+import { reportIfUnexpected } from '../firebase/failures';
 import { createUploadLoop } from '../sync/upload-loop';
 import { createUploader } from '../sync/uploader';
 import type { EngineContext } from './engine-context';
@@ -47,6 +48,29 @@ export function createEngineSync(
 
   return {
     ...loop,
+
+    /** Applies the retention period by the server's time, since a wrong clock is a cause of rejections. */
+    async purgeRejected(): Promise<void> {
+      if (
+        queue.getRejectedCount() === 0 ||
+        !device.connectivityMonitor.getValue()
+      ) {
+        return;
+      }
+      try {
+        const serverTime = await requests.run(gateway.readServerTime);
+        const { retentionDays } = context.profile.settings;
+        queue.purgeRejected(serverTime - retentionDays * DAY_MS);
+        onProgress();
+      } catch (error) {
+        reportIfUnexpected(
+          device.crashReporter,
+          error,
+          'purge rejected points',
+        );
+      }
+    },
+
     /** The last upload before the process may end. A notification says what remains. */
     async flushAfterStop(): Promise<void> {
       await loop.flush();
@@ -54,6 +78,11 @@ export function createEngineSync(
         const message = texts.buildUnsentMessage(queue.getPendingCount());
         await outputs.setMessage('tracking-unsent', message);
       }
+    },
+
+    dispose(): void {
+      loop.dispose();
+      requests.abort();
     },
   };
 }

@@ -1,22 +1,39 @@
 // While the toggle is on, keeps the phone informed of changes made elsewhere.
 import type { TrackingSession } from '../../../domain/schemas/tracking';
-import { MINUTE_MS } from '../../../domain/time/durations';
+import { HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
 import type { Device } from '../device/device';
-import { toFailure } from '../firebase/failures';
+import { reportIfUnexpected } from '../firebase/failures';
 import type { Unsubscribe } from '../observable';
+import type { SessionService } from '../session/session-contract';
 import type { RequestRunner } from '../sync/request-runner';
 import type { SyncGateway } from '../sync/sync-gateway';
-import type { TrackingDecision } from './decide-tracking';
+import { isRecordingState, type TrackingDecision } from './decide-tracking';
 
+// WakeUpReceiver.kt runs a pass within this interval before a pause ends.
 export const POLL_INTERVAL_MS = 15 * MINUTE_MS;
+
+/** While nothing is recorded, a poll only finds cancelled time off, which ends a pause early. */
+const IDLE_POLL_INTERVAL_MS = 4 * HOUR_MS;
 
 interface MonitorDependencies {
   device: Device;
   gateway: SyncGateway;
   requests: RequestRunner;
-  refreshProfile: () => Promise<void>;
+  refreshProfile: SessionService['refreshProfile'];
   /** Receives the user's sessions of the current work date, from every phone. */
   onSessions: (sessions: TrackingSession[]) => void;
+}
+
+function getPollIntervalMs({
+  state,
+  currentShift,
+  now,
+}: TrackingDecision): number {
+  const mayRecordSoon =
+    state.kind === 'paused'
+      ? (state.resumesAt ?? Infinity) - now <= POLL_INTERVAL_MS
+      : currentShift !== null;
+  return mayRecordSoon ? POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS;
 }
 
 export function createServerMonitor({
@@ -27,14 +44,13 @@ export function createServerMonitor({
   onSessions,
 }: MonitorDependencies) {
   let lastPollTime = -Infinity;
+  let lastPoll = Promise.resolve();
+  let fullyReadWorkDate: string | null = null;
   let listenedWorkDate: string | null = null;
   let stopListening: Unsubscribe | null = null;
 
-  /** The next poll follows a network failure, so only other errors are reported. */
   function reportError(error: unknown): void {
-    if (toFailure(error).reason === 'unexpected') {
-      crashReporter.recordError(error, 'check server');
-    }
+    reportIfUnexpected(crashReporter, error, 'check server');
   }
 
   function listenTo(workDate: string | null): void {
@@ -48,8 +64,18 @@ export function createServerMonitor({
     }
   }
 
-  async function pollServer(workDate: string | null): Promise<void> {
-    await requests.run(refreshProfile);
+  /**
+   * While recording, the rules deny the first upload after a withdrawal. So
+   * only the first poll of a work date reads the consent and the holidays.
+   */
+  async function pollServer(
+    workDate: string | null,
+    isRecording: boolean,
+  ): Promise<void> {
+    const scope =
+      isRecording && workDate === fullyReadWorkDate ? 'userAndSettings' : 'all';
+    await requests.run(() => refreshProfile(scope));
+    fullyReadWorkDate = workDate;
     if (workDate !== null) {
       onSessions(await requests.run(() => gateway.readSessions(workDate)));
     }
@@ -57,19 +83,25 @@ export function createServerMonitor({
 
   return {
     /** Listens in the foreground, as the session service does, and polls in the background. */
-    update({ state, currentShift, now }: TrackingDecision): void {
+    update(decision: TrackingDecision): void {
+      const { state, currentShift, now } = decision;
       const isActive = state.kind !== 'off' && connectivityMonitor.getValue();
       const isForeground = foregroundMonitor.getValue();
       const workDate = currentShift?.workDate ?? null;
       listenTo(isActive && isForeground ? workDate : null);
 
       // The absolute value keeps polls going after the clock is set back.
-      const isPollDue = Math.abs(now - lastPollTime) >= POLL_INTERVAL_MS;
+      const isPollDue =
+        Math.abs(now - lastPollTime) >= getPollIntervalMs(decision);
       if (isActive && !isForeground && isPollDue) {
         lastPollTime = now;
-        pollServer(workDate).catch(reportError);
+        lastPoll = pollServer(workDate, isRecordingState(state)).catch(
+          reportError,
+        );
       }
     },
+    /** Resolves on success and on failure. */
+    waitForPoll: () => lastPoll,
     dispose: () => listenTo(null),
   };
 }

@@ -137,6 +137,12 @@ export function createTrackingCommands(
       await host.runCommand();
     },
 
+    async refreshAndSync() {
+      const engine = await host.runCommand();
+      await engine?.waitForPoll();
+      await engine?.sync.flush();
+    },
+
     setToggle: isOn => runChange(isOn ? turnOn : turnOff),
 
     giveConsent: async () => giveConsent((await requireEngine()).context),

@@ -305,6 +305,34 @@ describe('the end of access', () => {
     expect(phone.tracking.getValue()).toBeNull();
     expect(phone.controls.getState().watch).toBeNull();
   });
+
+  async function promoteOffline() {
+    const phone = await recordOffline(3);
+    phone.server.updateUser('user1', { role: 'admin' });
+    await signIn(phone, 'user1');
+    return phone;
+  }
+
+  test('a new admin uploads what they recorded as an employee', async () => {
+    const phone = await promoteOffline();
+
+    await phone.restart();
+    await phone.setOnline(true);
+
+    expect(phone.server.listPoints()).toHaveLength(3);
+    expect(phone.server.listSessions()).toMatchObject([
+      { endReason: 'permissionLost' },
+    ]);
+  });
+
+  test('that upload leaves no position on the live map or the phone', async () => {
+    const phone = await promoteOffline();
+
+    await phone.setOnline(true);
+
+    expect(phone.server.statuses.get('user1')?.position).toBeNull();
+    expect(countStoredPoints(phone)).toBe(0);
+  });
 });
 
 describe('one account on two phones', () => {

@@ -44,7 +44,7 @@ export interface SyncSnapshot {
   pendingPointCount: number;
   /** Clock-ins, breaks, sessions and withdrawals that are not sent yet. */
   pendingRecordCount: number;
-  /** Points and records that the server refused. They stay until `retryRejected`. */
+  /** Points and records that the server refused. They stay until `retryRejected`, and points no longer than the retention period. */
   rejection: {
     pointCount: number;
     recordCount: number;
@@ -88,6 +88,8 @@ export interface TrackingSnapshot {
 export interface TrackingService extends Observable<TrackingSnapshot | null> {
   /** Checks every input again, and resolves when the resulting state is applied. */
   refresh: () => Promise<void>;
+  /** `refresh`, and then the requests that it starts. For a task after which the process may be suspended. */
+  refreshAndSync: () => Promise<void>;
   /** With a blocker or a full queue, the toggle stays off. */
   setToggle: (isOn: boolean) => Promise<void>;
   giveConsent: () => Promise<void>;

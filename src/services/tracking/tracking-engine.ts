@@ -82,6 +82,7 @@ export function createTrackingEngine(
     if (Math.abs(now - lastPurgeTime) >= PURGE_INTERVAL_MS) {
       lastPurgeTime = now;
       purgeBefore(now - SYNCED_POINT_LIFETIME_MS);
+      void sync.purgeRejected();
     }
   }
 
@@ -139,12 +140,12 @@ export function createTrackingEngine(
     cancelRecheck?.();
     monitor.dispose();
     sync.dispose();
-    context.requests.abort();
   }
 
   return {
     context,
     sync,
+    waitForPoll: monitor.waitForPoll,
     reconcile,
     dispose,
     /** For the end of access. Unsent points and records stay for the user's return. */

@@ -207,6 +207,24 @@ describe('refusals', () => {
     expect(phone.server.listPoints()).toHaveLength(1);
   });
 
+  test.each([
+    [59, 1],
+    [61, 0],
+  ])(
+    'with a retention of 60 days, a rejection that is %i days old has %i points',
+    async (dayCount, pointCount) => {
+      const phone = await recordWithClockError(THREE_YEARS_MS);
+      await phone.setOnline(true);
+      await phone.setToggle(false);
+      phone.setClockError(0);
+
+      phone.controls.setTime(parseTime('09:00') + dayCount * DAY_MS);
+      await phone.restart();
+
+      expect(phone.getSnapshot().sync.rejection?.pointCount).toBe(pointCount);
+    },
+  );
+
   test('a point from before the consent does not take later points with it', async () => {
     const phone = await startTrackingPhone({
       consent: { givenAt: parseTime('09:10') },
