@@ -21,6 +21,9 @@ const ALL_HOURS = {
   workEnd: '00:00',
 };
 
+/** Software WebGL draws the demo town slowly, so most tests leave it out. */
+const NO_BASE_MAP = { baseMap: 'none' };
+
 /** Ana and Ben are at one spot, and Cleo is stationary 2 km north. */
 async function openLiveMap(path = '/map', options = {}) {
   const fixture = await createOrganisationFixture();
@@ -48,7 +51,7 @@ async function openDepotEditor() {
     alertEnter: true,
     alertExit: true,
   });
-  const page = await openPanel(fixture.admin, '/geofences');
+  const page = await openPanel(fixture.admin, '/geofences', NO_BASE_MAP);
   await page.getByRole('list').getByRole('link', { name: 'Depot' }).click();
   return { page, fixture };
 }
@@ -59,7 +62,7 @@ test('a phone’s upload moves its marker', async () => {
   await fixture.addConsent(maya);
   const phone = await openPhone({ user: maya, position: getPositionNorth(0) });
   await phone.page.getByRole('switch').click();
-  const page = await openPanel(fixture.admin, '/map');
+  const page = await openPanel(fixture.admin, '/map', NO_BASE_MAP);
   const marker = page.getByRole('button', { name: 'Maya Okafor on the map' });
   await marker.hover();
   const { y: startY } = await marker.boundingBox();
@@ -73,7 +76,7 @@ test('a phone’s upload moves its marker', async () => {
 });
 
 test('people at one spot share a marker that lists them', async () => {
-  const page = await openLiveMap();
+  const page = await openLiveMap('/map', NO_BASE_MAP);
 
   await clickButton(page, '2 people here');
   await page.getByRole('menuitem', { name: 'Ben Cole' }).click();
@@ -127,7 +130,7 @@ test('without WebGL, a message replaces the map and the list still works', async
 
 test('a new geofence takes its centre from a click on the map', async () => {
   const fixture = await createOrganisationFixture();
-  const page = await openPanel(fixture.admin, '/geofences');
+  const page = await openPanel(fixture.admin, '/geofences', NO_BASE_MAP);
   await page.getByRole('link', { name: 'Add geofence' }).click();
   await page.getByLabel('Name').fill('Quarry');
   await page.getByRole('textbox', { name: 'Radius' }).fill('300');

@@ -1,5 +1,6 @@
 .badge {
   flex-shrink: 0;
+  max-width: 100%;
   height: 1.5rem;
   font-size: var(--mantine-font-size-xs);
   font-weight: 500;
@@ -8,7 +9,8 @@
 }
 
 .badgeLabel {
-  overflow: visible;
+  min-width: 0;
+  overflow: clip visible;
 }
 
 .input {

@@ -13,7 +13,7 @@ export function Shell(): JSX.Element {
   const mainRef = useRef<HTMLElement>(null);
   return (
     <div className={classes.shell}>
-      <header className={classes.sidebar}>
+      <aside className={classes.sidebar}>
         <Button
           className={classes.skip}
           onClick={() => mainRef.current?.focus()}
@@ -21,7 +21,7 @@ export function Shell(): JSX.Element {
           {t('skipToContent')}
         </Button>
         <Sidebar />
-      </header>
+      </aside>
       <main ref={mainRef} tabIndex={-1} className={classes.main}>
         {!isOnline && (
           <div role="status" className={classes.offline}>

@@ -1,10 +1,13 @@
-import { memo, type JSX } from 'react';
+import type { MultiPoint } from 'geojson';
+import { memo, useMemo, type JSX } from 'react';
 import { Link } from 'react-router';
 import { getCircleBounds } from '../../../../domain/geo/coordinate';
 import { getRadiusPt, isCircleVisible } from '../../../../domain/live/viewport';
 import type { Geofence } from '../../../../domain/schemas/geofence';
+import { usePanelTheme } from '../../hooks/use-panel-theme';
 import { GeofenceCircles } from './GeofenceCircles';
 import classes from './GeofenceAreas.module.css';
+import { MapLayers, type MapLayer } from './MapLayers';
 import { MapMarker } from './MapMarker';
 import { useViewport } from './use-viewport';
 
@@ -19,6 +22,28 @@ interface GeofenceAreasProps {
 /** More names than this cover the map. */
 const MAX_LABEL_COUNT = 60;
 
+/** Marks each geofence also at a zoom where its circle is too small to see. */
+function CenterDots({ geofences }: GeofenceAreasProps): JSX.Element {
+  const { accentText } = usePanelTheme().colors;
+  const data = useMemo<MultiPoint>(
+    () => ({
+      type: 'MultiPoint',
+      coordinates: geofences.map(({ lat, lng }) => [lng, lat]),
+    }),
+    [geofences],
+  );
+  const layers = useMemo<MapLayer[]>(
+    () => [
+      {
+        type: 'circle',
+        paint: { 'circle-color': accentText, 'circle-radius': 3 },
+      },
+    ],
+    [accentText],
+  );
+  return <MapLayers data={data} layers={layers} />;
+}
+
 export const GeofenceAreas = memo(function GeofenceAreas({
   geofences,
   minLabelRadiusPt = 0,
@@ -27,12 +52,14 @@ export const GeofenceAreas = memo(function GeofenceAreas({
   const viewport = useViewport();
   const labelled = geofences.filter(
     geofence =>
-      isCircleVisible(geofence, viewport) &&
+      // At an infinite zoom, no circle is left out for its size.
+      isCircleVisible(geofence, { ...viewport, zoom: Infinity }) &&
       getRadiusPt(geofence, viewport.zoom) >= minLabelRadiusPt,
   );
   return (
     <>
       <GeofenceCircles circles={geofences} />
+      <CenterDots geofences={geofences} />
       {labelled.length <= MAX_LABEL_COUNT &&
         labelled.map(geofence => (
           <MapMarker

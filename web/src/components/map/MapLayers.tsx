@@ -1,5 +1,6 @@
 import type { GeoJSON } from 'geojson';
 import type {
+  CircleLayerSpecification,
   GeoJSONSource,
   FillLayerSpecification,
   LineLayerSpecification,
@@ -8,6 +9,7 @@ import { useEffect, useEffectEvent, useId } from 'react';
 import { useMapState } from './map-context';
 
 export type MapLayer =
+  | Omit<CircleLayerSpecification, 'id' | 'source'>
   | Omit<LineLayerSpecification, 'id' | 'source'>
   | Omit<FillLayerSpecification, 'id' | 'source'>;
 

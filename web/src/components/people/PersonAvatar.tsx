@@ -1,6 +1,7 @@
 import { Avatar } from '@mantine/core';
 import type { JSX } from 'react';
 import type { LiveState } from '../../../../domain/live/live-person';
+import { getInitials } from '../../../../domain/initials';
 import { LIVE_STATE_TONES, LiveStateIcon } from './LiveStateIcon';
 import classes from './PersonAvatar.module.css';
 
@@ -21,11 +22,12 @@ export function PersonAvatar({
   return (
     <div aria-hidden className={classes.root}>
       <Avatar
-        name={name}
         size={size}
         classNames={{ placeholder: classes.initials }}
         styles={{ placeholder: { borderColor: fill } }}
-      />
+      >
+        {getInitials(name)}
+      </Avatar>
       {state && (
         <div className={classes.symbol} style={{ background: fill }}>
           <LiveStateIcon state={state} size={8} />

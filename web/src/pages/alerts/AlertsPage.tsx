@@ -44,7 +44,9 @@ function EventCell({
       >
         <Icon size={14} />
       </ThemeIcon>
-      <Text truncate>{t(type, { geofence: geofenceName })}</Text>
+      <Text truncate title={geofenceName}>
+        {t(type, { geofence: geofenceName })}
+      </Text>
     </Group>
   );
 }
@@ -75,7 +77,7 @@ function useColumns(unreadSince: number): Column<AlertRow>[] {
     {
       key: 'time',
       header: t('columns.when'),
-      width: 220,
+      width: 200,
       getSortValue: ({ ts }) => ts,
       render: alert => (
         <Group gap="xs" wrap="nowrap">
@@ -91,7 +93,7 @@ function useColumns(unreadSince: number): Column<AlertRow>[] {
       key: 'route',
       header: t('columns.actions'),
       isHeaderHidden: true,
-      width: 156,
+      width: 148,
       align: 'right',
       render: ({ userId, workDate, ts }) => (
         <Button

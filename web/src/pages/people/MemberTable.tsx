@@ -61,9 +61,14 @@ function useColumns(now: number): Column<MemberRow>[] {
     {
       key: 'team',
       header: t('people:team.label'),
-      width: '16%',
+      width: '15%',
       getSortValue: ({ user }) => user.teamName,
-      render: ({ user }) => user.teamName ?? NO_VALUE,
+      render: ({ user }) =>
+        user.teamName === null ? (
+          NO_VALUE
+        ) : (
+          <span title={user.teamName}>{user.teamName}</span>
+        ),
     },
     {
       key: 'status',
@@ -92,7 +97,7 @@ function useColumns(now: number): Column<MemberRow>[] {
     {
       key: 'lastSeen',
       header: t('columns.lastSeen'),
-      width: 116,
+      width: 112,
       getSortValue: ({ livePerson }) => livePerson?.lastSeenAt ?? null,
       render: ({ livePerson }) =>
         livePerson?.lastSeenAt

@@ -56,14 +56,14 @@ function useColumns(): Column<TeamRow>[] {
     {
       key: 'members',
       header: t('sections.members'),
-      width: '18%',
+      width: '15%',
       getSortValue: ({ members }) => members.length,
       render: ({ members }) => t('team.memberCount', { count: members.length }),
     },
     {
       key: 'hours',
       header: t('consent.hours'),
-      width: '48%',
+      width: '43%',
       render: ({ team }) => (
         <Group gap="xs" wrap="nowrap">
           {formatWorkHours(getTeamHours(settings, team.id))}
