@@ -107,6 +107,28 @@ test('only days of membership are listed, each with the team of that day', () =>
   ]);
 });
 
+test.each([
+  ['joins during Monday’s shift', { joinedAt: parseTime('16:59') }, [3, 4]],
+  ['joins after Monday’s shift', { joinedAt: parseTime('17:00') }, [4]],
+  [
+    'leaves before Tuesday’s shift',
+    { leftAt: parseTime('08:59', TUESDAY) },
+    [3],
+  ],
+  [
+    'leaves during Tuesday’s shift',
+    { leftAt: parseTime('09:01', TUESDAY) },
+    [3, 4],
+  ],
+])('the absences of someone who %s', (_, instants, expectedDays) => {
+  const period = { startDate: MONDAY, endDate: TUESDAY, ...instants };
+  const membershipPeriods = [{ ...period, teamId: null, teamName: null }];
+
+  expect(listDaysOfMonth({ user: buildUser({ membershipPeriods }) })).toEqual(
+    expectedDays,
+  );
+});
+
 test('a rest day with recorded time is listed', () => {
   const records = [buildAttendance(user, '2025-03-08')];
 

@@ -60,7 +60,8 @@ export function listAttendanceDays(
       figures.clockIn !== null ||
       (scheduled.kind !== 'notMember' &&
         scheduled.kind !== 'rest' &&
-        phase !== 'upcoming');
+        phase !== 'upcoming' &&
+        !isShiftOutsideMembership(input, scheduled, date));
     return isListed
       ? [buildDay(input, { date, scheduled, figures, phase })]
       : [];
@@ -75,6 +76,25 @@ function findScheduledDay(
   return settings === undefined
     ? { kind: 'notMember' }
     : getScheduledDay({ organisation, user, settings }, date);
+}
+
+/** Nobody is absent from a shift that ended before they joined or started after they left. */
+function isShiftOutsideMembership(
+  { organisation }: AttendanceDaysInput,
+  scheduled: ScheduledDay,
+  date: string,
+): boolean {
+  if (scheduled.kind !== 'work') {
+    return false;
+  }
+  const { startDate, endDate, joinedAt, leftAt } = scheduled.membership;
+  if (date !== startDate && date !== endDate) {
+    return false;
+  }
+  const shift = buildShift(date, scheduled.hours, organisation.timeZone);
+  return (
+    shift.end <= (joinedAt ?? -Infinity) || shift.start >= (leftAt ?? Infinity)
+  );
 }
 
 function getShiftPhase(

@@ -16,6 +16,10 @@ export const membershipPeriodSchema = z.object({
   endDate: dateSchema.nullable(),
   teamId: idSchema.nullable(),
   teamName: z.string().nullable(),
+  /** When the person joined or returned. A period that a team move opened has none. */
+  joinedAt: instantSchema.optional(),
+  /** When the person left. A period that a team move closed has none. */
+  leftAt: instantSchema.optional(),
 });
 export type MembershipPeriod = z.output<typeof membershipPeriodSchema>;
 

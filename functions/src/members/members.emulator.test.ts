@@ -230,6 +230,18 @@ describe('reactivation', () => {
     ]);
   });
 
+  test('records when the person left and returned', async () => {
+    await deactivate(member);
+    fixture.setTime('2024-03-20T18:00:00Z');
+
+    await reactivate(member);
+
+    expect((await fixture.readUser(member)).membershipPeriods).toMatchObject([
+      { leftAt: Date.parse('2024-03-06T12:00:00Z') },
+      { joinedAt: Date.parse('2024-03-20T18:00:00Z') },
+    ]);
+  });
+
   test('of a deleted account is refused', async () => {
     const deleted = await fixture.addMember({ active: false, deletedAt: 1 });
 

@@ -52,20 +52,23 @@ function truncatePeriods(
 /** Closes the open period. The current work date still belongs to it. */
 export function endMembership(user: User, context: StaffingContext): User {
   const lastDate = getMemberWorkDate(user, context);
-  return {
-    ...user,
-    membershipPeriods: truncatePeriods(user.membershipPeriods, lastDate),
-  };
+  const periods = user.membershipPeriods.map(period =>
+    period.endDate === null ? { ...period, leftAt: context.now } : period,
+  );
+  return { ...user, membershipPeriods: truncatePeriods(periods, lastDate) };
 }
 
 /** Opens a period in the user's team from `startDate`, in place of any that reaches that date. */
-function openPeriod(user: User, startDate: string): User {
+function openPeriod(
+  user: User,
+  start: Pick<MembershipPeriod, 'startDate' | 'joinedAt'>,
+): User {
   const { teamId, teamName } = user;
   return {
     ...user,
     membershipPeriods: [
-      ...truncatePeriods(user.membershipPeriods, addDays(startDate, -1)),
-      { startDate, endDate: null, teamId, teamName },
+      ...truncatePeriods(user.membershipPeriods, addDays(start.startDate, -1)),
+      { ...start, endDate: null, teamId, teamName },
     ],
   };
 }
@@ -74,7 +77,10 @@ function openPeriod(user: User, startDate: string): User {
 export function startMembership(user: User, context: StaffingContext): User {
   return user.role === 'admin'
     ? user
-    : openPeriod(user, getMemberWorkDate(user, context));
+    : openPeriod(user, {
+        startDate: getMemberWorkDate(user, context),
+        joinedAt: context.now,
+      });
 }
 
 /** The `hoursVersion` of `user` after a change to `next`: raised when their hours widen. */
@@ -119,5 +125,6 @@ export function moveToTeam(
     getTeamHours(settings, movedUser.teamId),
   );
   const latestStartDate = user.membershipPeriods.at(-1)?.startDate ?? date;
-  return openPeriod(movedUser, date > latestStartDate ? date : latestStartDate);
+  const startDate = date > latestStartDate ? date : latestStartDate;
+  return openPeriod(movedUser, { startDate });
 }
