@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import { closeConnections } from '../../dev/emulators/emulator-clients';
 import {
   getSignedInHeaders,
@@ -205,3 +206,17 @@ test.each(['deleteAccount', 'deleteOrganisation'] as const)(
     expect(failure).toEqual({ reason: 'passwordConfirmationRequired' });
   },
 );
+
+test('an unexpected error is logged without its message, which can name a person', async () => {
+  const error = new Error(`No account for ${account.email}`);
+  jest.spyOn(serverModule, 'getServer').mockImplementation(() => {
+    throw error;
+  });
+
+  const { failure } = await host.call('markAlertsRead', {}, headers.admin);
+
+  expect(failure).toEqual({ reason: 'unexpected' });
+  expect(logger.error).toHaveBeenLastCalledWith('Callable function failed', {
+    name: 'Error',
+  });
+});

@@ -1,18 +1,26 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
-import { onSchedule } from 'firebase-functions/scheduler';
+import { onSchedule, type ScheduleOptions } from 'firebase-functions/scheduler';
 import { deleteGeofence as handleDeleteGeofence } from './geofences/delete-geofence';
 import { markAlertsRead as handleMarkAlertsRead } from './geofences/mark-alerts-read';
 import { saveGeofence as handleSaveGeofence } from './geofences/save-geofence';
 import { handleStatusWrite } from './ingestion/handle-status-write';
+import { repairRecentDates } from './ingestion/repair-recent-dates';
 import { createAdminCallable, createMemberCallable } from './platform/callable';
+import {
+  listOrganisationIds,
+  runForOrganisations,
+} from './platform/organisation-jobs';
 import { getServer } from './platform/server';
 import { createFirestorePushSender } from './push/firestore-push-sender';
 import { registerDevice as handleRegisterDevice } from './push/register-device';
-import {
-  listOrganisationIds,
-  runRetentionJob,
-} from './retention/apply-retention';
+import { runRetentionJob } from './retention/apply-retention';
 import { getDailyRoute as handleGetDailyRoute } from './routes/get-daily-route';
+
+const NIGHTLY_OPTIONS: Omit<ScheduleOptions, 'schedule'> = {
+  timeZone: 'UTC',
+  timeoutSeconds: 1_800,
+  retryCount: 5,
+};
 
 export const processDeviceStatus = onDocumentWritten(
   { document: 'DeviceStatus/{userId}', retry: true, memory: '512MiB' },
@@ -27,13 +35,20 @@ export const processDeviceStatus = onDocumentWritten(
   },
 );
 
-export const applyNightlyRetention = onSchedule(
-  {
-    schedule: '0 2 * * *',
-    timeZone: 'UTC',
-    timeoutSeconds: 1_800,
-    retryCount: 5,
+export const repairRecentUploads = onSchedule(
+  { ...NIGHTLY_OPTIONS, schedule: '0 1 * * *', memory: '512MiB' },
+  async () => {
+    const server = getServer();
+    const pushSender = createFirestorePushSender(server);
+    const orgIds = await listOrganisationIds(server);
+    await runForOrganisations('Repair', orgIds, orgId =>
+      repairRecentDates(server, pushSender, orgId),
+    );
   },
+);
+
+export const applyNightlyRetention = onSchedule(
+  { ...NIGHTLY_OPTIONS, schedule: '0 2 * * *' },
   async () => {
     const server = getServer();
     await runRetentionJob(server, await listOrganisationIds(server));

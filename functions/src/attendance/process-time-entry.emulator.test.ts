@@ -15,6 +15,8 @@ import { HOUR_MS } from '../../../domain/time/durations';
 import { markDayReviewed } from './mark-day-reviewed';
 import { processTimeEntry } from './process-time-entry';
 
+jest.mock('firebase-functions/logger');
+
 afterAll(closeConnections);
 
 /** Stores a manual entry from 09:00 and processes it without waiting for the trigger. */
@@ -104,6 +106,15 @@ test('an entry of a missing user does not ask for a retry', async () => {
   const entry = buildTimeEntry({ ...employee, id: 'missing' });
 
   await expect(processTimeEntry(server, entry)).resolves.toBeUndefined();
+});
+
+test('a malformed Attendance document does not ask for a retry', async () => {
+  const { server, employee } = await createPayrollFixture();
+  await server.firestore.doc(`Attendance/${employee.id}_${MONDAY}`).set({});
+
+  await expect(
+    processTimeEntry(server, buildTimeEntry(employee)),
+  ).resolves.toBeUndefined();
 });
 
 describe('markDayReviewed', () => {

@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
 import { warn } from 'firebase-functions/logger';
-import { DomainError } from '../../../domain/errors';
 import type { AttendanceInputs } from '../../../domain/schemas/attendance';
 import {
   timeEntrySchema,
@@ -12,6 +11,7 @@ import {
   type TransactionScope,
 } from '../platform/organisation-transaction';
 import type { Server } from '../platform/server';
+import { rethrowIfTransient } from '../platform/transient-errors';
 import { updateInputs } from './attendance-record';
 import {
   readStoredDay,
@@ -41,11 +41,8 @@ export async function processTimeEntry(
       updateWorkDate(scope, entry),
     );
   } catch (error) {
-    // The member or the organisation is gone, which no retry changes.
-    if (!(error instanceof DomainError)) {
-      throw error;
-    }
-    warn('Ignored a TimeEntry', { entryId: entry.id, reason: error.reason });
+    const ids = { entryId: entry.id };
+    rethrowIfTransient(error, 'Time entry cannot be processed', ids);
   }
 }
 

@@ -1,14 +1,12 @@
 // `GeofenceIndex/{orgId}` holds every version of every geofence, so an upload
 // reads one document however many geofences there are.
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { editableGeofenceSchema } from '../../../domain/schemas/geofence';
 import { idSchema } from '../../../domain/schemas/primitives';
 import type { GeofenceVersion } from '../../../domain/summary/geofence-lookup';
 import { createConverter } from '../platform/collections';
-import type { OrganisationScope } from '../platform/organisation-data';
-
-export type IndexScope = OrganisationScope & { transaction: Transaction };
+import type { TransactionScope } from '../platform/organisation-transaction';
 
 /** Firestore's limit is 1,048,576. The rest lets every geofence still be deleted. */
 const MAX_INDEX_BYTES = 1_000_000;
@@ -39,13 +37,13 @@ export async function readGeofenceVersions({
   firestore,
   orgId,
   transaction,
-}: IndexScope): Promise<GeofenceVersion[]> {
+}: TransactionScope): Promise<GeofenceVersion[]> {
   const snapshot = await transaction.get(getIndexReference(firestore, orgId));
   return snapshot.data()?.versions ?? [];
 }
 
 export function writeGeofenceVersions(
-  { firestore, orgId, transaction }: IndexScope,
+  { firestore, orgId, transaction }: TransactionScope,
   versions: GeofenceVersion[],
 ): void {
   transaction.set(getIndexReference(firestore, orgId), { orgId, versions });

@@ -1,20 +1,8 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 import { deviceStatusSchema } from '../../../domain/schemas/tracking';
 import type { Server } from '../platform/server';
+import { rethrowIfTransient } from '../platform/transient-errors';
 import type { PushSender } from '../push/push-sender';
-import { describeError } from './describe-error';
 import { processUpload } from './process-upload';
-
-const TRANSIENT_CODES = new Set<unknown>([
-  GrpcStatus.ABORTED,
-  GrpcStatus.CANCELLED,
-  GrpcStatus.DEADLINE_EXCEEDED,
-  GrpcStatus.INTERNAL,
-  GrpcStatus.RESOURCE_EXHAUSTED,
-  GrpcStatus.UNAVAILABLE,
-  GrpcStatus.UNKNOWN,
-]);
 
 const uploadSchema = deviceStatusSchema.pick({
   orgId: true,
@@ -42,10 +30,6 @@ export async function handleStatusWrite(
       await processUpload(server, pushSender, { ...upload, userId, workDate });
     }
   } catch (error) {
-    const errorFields = describeError(error);
-    if (TRANSIENT_CODES.has(errorFields.code)) {
-      throw error;
-    }
-    logger.error('Upload cannot be processed', { userId, ...errorFields });
+    rethrowIfTransient(error, 'Upload cannot be processed', { userId });
   }
 }

@@ -20,6 +20,7 @@ import {
 import type { Role, User } from '../../../domain/schemas/user';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time/durations';
 import { getCollection } from './collections';
+import { describeError } from './describe-error';
 import { getServer, type Server } from './server';
 
 /** A handler that returns nothing answers null. */
@@ -107,7 +108,7 @@ function createCallable(
       if (error instanceof DomainError) {
         throw toHttpsError(error);
       }
-      logger.error('Callable function failed', error);
+      logger.error('Callable function failed', describeError(error));
       throw toHttpsError(new DomainError('unexpected'));
     }
   });

@@ -5,7 +5,7 @@ import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../../../domain/schemas/primitives';
 import { SECOND_MS } from '../../../domain/time/durations';
-import { describeError } from '../ingestion/describe-error';
+import { describeError } from '../platform/describe-error';
 import { createConverter } from '../platform/collections';
 import type { Server } from '../platform/server';
 import { eraseAccount } from './erase-account';

@@ -2,7 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import type { GeofenceEvent } from '../../../domain/schemas/geofence';
 import type { Organisation } from '../../../domain/schemas/organisation';
 import { HOUR_MS } from '../../../domain/time/durations';
-import { describeError } from '../ingestion/describe-error';
+import { describeError } from '../platform/describe-error';
 import { getCollection } from '../platform/collections';
 import type { Server } from '../platform/server';
 import { formatAlert } from './alert-text';

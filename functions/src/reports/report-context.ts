@@ -3,7 +3,7 @@ import type { Organisation } from '../../../domain/schemas/organisation';
 import type { Settings } from '../../../domain/schemas/settings';
 import type { User } from '../../../domain/schemas/user';
 import { doRangesOverlap } from '../../../domain/time/calendar-date';
-import { getCollection } from '../platform/collections';
+import { queryMembers } from '../members/member-documents';
 import {
   readMember,
   readOrganisation,
@@ -58,14 +58,7 @@ async function readMembers(
   userId: string | null,
 ): Promise<User[]> {
   return userId === null
-    ? readDocuments(
-        scope,
-        getCollection(scope.firestore, 'User').where(
-          'orgId',
-          '==',
-          scope.orgId,
-        ),
-      )
+    ? readDocuments(scope, queryMembers(scope))
     : [await readMember(scope, userId)];
 }
 

@@ -16,14 +16,11 @@ import {
 import { DEFAULT_SETTINGS } from '../../../domain/schemas/settings';
 import { DAY_MS } from '../../../domain/time/durations';
 import { getCollection } from '../platform/collections';
+import { listOrganisationIds } from '../platform/organisation-jobs';
 import { readDocuments } from '../platform/read-documents';
 import { createFirestorePushSender } from '../push/firestore-push-sender';
 import { updateSettings } from '../settings/update-settings';
-import {
-  applyRetention,
-  listOrganisationIds,
-  runRetentionJob,
-} from './apply-retention';
+import { applyRetention, runRetentionJob } from './apply-retention';
 import { deleteDocuments } from './delete-documents';
 
 jest.mock('firebase-functions/logger');

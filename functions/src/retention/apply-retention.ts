@@ -1,5 +1,4 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 import { instantSchema } from '../../../domain/schemas/primitives';
 import { addDays } from '../../../domain/time/calendar-date';
 import { DAY_MS } from '../../../domain/time/durations';
@@ -8,17 +7,18 @@ import {
   readGeofenceVersions,
   writeGeofenceVersions,
 } from '../geofences/geofence-index';
-import { describeError } from '../ingestion/describe-error';
 import { getCollection } from '../platform/collections';
 import { readOrganisation, readSettings } from '../platform/organisation-data';
+import {
+  runForMembers,
+  runForOrganisations,
+} from '../platform/organisation-jobs';
 import type { Server } from '../platform/server';
 import { deleteDocuments } from './delete-documents';
 import {
   deleteExpiredDates,
   listDerivedCollections,
 } from './delete-expired-dates';
-
-const CONCURRENT_MEMBER_COUNT = 8;
 
 interface RetentionScope {
   firestore: Firestore;
@@ -36,13 +36,10 @@ async function deleteMembersDates({
     .where('orgId', '==', orgId)
     .select()
     .get();
-  for (let start = 0; start < docs.length; start += CONCURRENT_MEMBER_COUNT) {
-    await Promise.all(
-      docs
-        .slice(start, start + CONCURRENT_MEMBER_COUNT)
-        .map(({ id }) => deleteExpiredDates(firestore, id, cutoff)),
-    );
-  }
+  await runForMembers(
+    docs.map(({ id }) => id),
+    userId => deleteExpiredDates(firestore, userId, cutoff),
+  );
 }
 
 /** Deletes results that no point leads to, such as those of a trigger that ran during an earlier deletion. */
@@ -121,30 +118,11 @@ export async function applyRetention(
   await pruneGeofenceIndex(scope);
 }
 
-export async function listOrganisationIds({
-  firestore,
-}: Server): Promise<string[]> {
-  const references = await getCollection(firestore, 'Settings').listDocuments();
-  return references.map(({ id }) => id);
-}
-
-/** One organisation's failure does not stop the others. It rejects at the end, so that the job is retried. */
-export async function runRetentionJob(
+export function runRetentionJob(
   server: Server,
   orgIds: readonly string[],
 ): Promise<void> {
-  let failureCount = 0;
-  for (const orgId of orgIds) {
-    try {
-      await applyRetention(server, orgId);
-    } catch (error) {
-      failureCount += 1;
-      logger.error('Retention failed', { orgId, ...describeError(error) });
-    }
-  }
-  if (failureCount > 0) {
-    throw new Error(
-      `Retention failed for ${failureCount} of ${orgIds.length} organisations`,
-    );
-  }
+  return runForOrganisations('Retention', orgIds, orgId =>
+    applyRetention(server, orgId),
+  );
 }
