@@ -1,5 +1,6 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getInitials } from '../../../domain/initials';
 import { RADII, SIZES, THEMES } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
 import { Typography } from '../text/Typography';
@@ -14,16 +15,6 @@ interface AvatarProps {
   hasStatusIcon?: boolean;
   /** Uses a white face in both themes. */
   isOnMap?: boolean;
-}
-
-function getInitials(name: string): string {
-  const initials = name
-    .split(' ')
-    .map(([firstCharacter = '']) => firstCharacter);
-  return initials
-    .filter((_, index) => index === 0 || index === initials.length - 1)
-    .join('')
-    .toUpperCase();
 }
 
 export function Avatar({
