@@ -2,10 +2,9 @@ import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../domain/limits';
 import type { Correction } from '../../../domain/schemas/attendance';
-import { useDecideCorrectionMutation } from '../../redux/endpoints/attendance-endpoints';
+import { useCorrectionDecision } from '../../hooks/use-review-actions';
 import { ButtonRow } from '../buttons/ButtonRow';
 import { PillButton } from '../buttons/PillButton';
-import { useToast, useToastAction } from '../../hooks/use-toast';
 import { TextField } from '../inputs/TextField';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
@@ -17,20 +16,9 @@ export function CorrectionDecision({
   correction,
 }: CorrectionDecisionProps): JSX.Element {
   const { t } = useTranslation('attendance');
-  const { showToast } = useToast();
-  const [decideCorrection] = useDecideCorrectionMutation();
+  const { approval, declineCorrection } = useCorrectionDecision(correction.id);
   const [isDeclining, setIsDeclining] = useState(false);
   const [declineNote, setDeclineNote] = useState('');
-
-  async function sendDecision(
-    decision: 'approved' | 'declined',
-    note: string,
-  ): Promise<void> {
-    const correctionId = correction.id;
-    await decideCorrection({ correctionId, decision, note }).unwrap();
-    showToast(t(`correction.decided.${decision}`));
-  }
-  const approval = useToastAction(() => sendDecision('approved', ''));
 
   return (
     <>
@@ -55,7 +43,7 @@ export function CorrectionDecision({
         title={t('correction.declineTitle')}
         message={t('correction.declineMessage')}
         confirmLabel={t('correction.decline')}
-        onConfirm={() => sendDecision('declined', declineNote)}
+        onConfirm={() => declineCorrection(declineNote)}
         onClose={() => setIsDeclining(false)}
       >
         <TextField

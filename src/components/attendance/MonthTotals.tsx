@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DailyAttendance } from '../../../domain/attendance/daily-attendance';
-import { sumAttendanceDays } from '../../../domain/attendance/attendance-totals';
+import { sumCalendarDays } from '../../../domain/attendance/attendance-totals';
 import { useFormatters } from '../../hooks/use-formatters';
 import { SPACING } from '../../themes/tokens';
 import { Row } from '../layout/Stack';
@@ -19,11 +19,7 @@ interface MonthTotalsProps {
 export function MonthTotals({ days }: MonthTotalsProps): JSX.Element {
   const { t } = useTranslation('attendance');
   const { formatDistanceValue, distanceUnit } = useFormatters();
-  const { distanceKm } = sumAttendanceDays(days);
-  // A shift that is still running has no status to count yet.
-  const { dayCounts } = sumAttendanceDays(
-    days.filter(day => !day.isInProgress),
-  );
+  const { dayCounts, distanceKm } = sumCalendarDays(days);
 
   return (
     <Row isSpread isWrapping gap="sm" style={styles.totals}>

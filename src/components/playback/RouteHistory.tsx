@@ -1,8 +1,7 @@
 import { useState, type JSX } from 'react';
-import { findShiftAt } from '../../../domain/time/shift';
 import type { User } from '../../../domain/schemas/user';
 import { createShiftLookup } from '../../../domain/time/work-schedule';
-import { useNow, useToday } from '../../hooks/use-now';
+import { useWorkDate } from '../../hooks/use-work-date';
 import { useProfile } from '../../hooks/use-profile';
 import { useGetDailyRouteQuery } from '../../redux/endpoints/report-endpoints';
 import { RouteBrowser } from './RouteBrowser';
@@ -21,11 +20,8 @@ export function RouteHistory({
 }: RouteHistoryProps): JSX.Element {
   const { organisation, settings } = useProfile();
   const getShift = createShiftLookup({ organisation, user, settings });
-  const currentShift = findShiftAt(useNow(), organisation.timeZone, getShift);
-  const today = useToday();
-  const [date, setDate] = useState(
-    initialDate ?? currentShift?.workDate ?? today,
-  );
+  const workDate = useWorkDate(user);
+  const [date, setDate] = useState(initialDate ?? workDate);
 
   return (
     <RouteBrowser

@@ -1,17 +1,9 @@
 import Scan from 'lucide-react-native/icons/scan';
-import { useMemo, useRef, type JSX } from 'react';
+import { useRef, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getBounds } from '../../../domain/geo/coordinate';
 import type { RecordedRoute } from '../../../domain/route/recorded-route';
-import { listDrawnSessions } from '../../../domain/route/route-lines';
-import { getPositionAt } from '../../../domain/route/route-position';
-import {
-  buildTimeline,
-  findTimelineIndex,
-  getRouteSpan,
-} from '../../../domain/route/route-timeline';
-import { usePlayback } from '../../hooks/use-playback';
+import { useRoutePlayer } from '../../hooks/use-route-player';
 import { RADII, SPACING } from '../../themes/tokens';
 import { IconButton } from '../buttons/IconButton';
 import type { MapCanvasHandle, MapPadding } from '../maps/map-views';
@@ -40,12 +32,8 @@ export function RoutePlayer({
   const { t } = useTranslation('history');
   const { MapCanvas } = usePlatformViews();
   const map = useRef<MapCanvasHandle>(null);
-  const sessions = useMemo(() => listDrawnSessions(route), [route]);
-  const bounds = useMemo(() => getBounds(sessions.flat()), [sessions]);
-  const timeline = useMemo(() => buildTimeline(route), [route]);
-  const span = getRouteSpan(route);
-  const playback = usePlayback(span, initialTime);
-  const position = getPositionAt(sessions, playback.time);
+  const { bounds, timeline, span, playback, position, currentIndex } =
+    useRoutePlayer(route, initialTime);
 
   return (
     <>
@@ -84,7 +72,7 @@ export function RoutePlayer({
       <View style={styles.timeline}>
         <RouteTimeline
           timeline={timeline}
-          currentIndex={findTimelineIndex(timeline, playback.time)}
+          currentIndex={currentIndex}
           flags={route.flags}
           onSeek={playback.seek}
         />

@@ -1,7 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, type JSX } from 'react';
 import { StyleSheet } from 'react-native';
-import type { TimelineItem } from '../../../domain/route/route-timeline';
+import {
+  getTimelinePhase,
+  type TimelineItem,
+} from '../../../domain/route/route-timeline';
 import type { DayFlag } from '../../../domain/schemas/attendance';
 import { useRouteText } from '../../hooks/use-route-text';
 import { SPACING } from '../../themes/tokens';
@@ -15,13 +18,6 @@ interface RouteTimelineProps {
   currentIndex: number;
   flags: DayFlag[];
   onSeek: (time: number) => void;
-}
-
-function getPhase(index: number, currentIndex: number) {
-  if (index === currentIndex) {
-    return 'current';
-  }
-  return currentIndex === -1 || index < currentIndex ? 'past' : 'future';
 }
 
 export const RouteTimeline = memo(function RouteTimeline({
@@ -45,7 +41,7 @@ export const RouteTimeline = memo(function RouteTimeline({
         <TimelineRow
           item={item}
           title={describeItem(item)}
-          phase={getPhase(index, currentIndex)}
+          phase={getTimelinePhase(index, currentIndex)}
           isFirst={index === 0}
           isLast={index === timeline.length - 1}
           onPress={onSeek}

@@ -4,7 +4,10 @@ import Route from 'lucide-react-native/icons/route';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { memo, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TimelineItem } from '../../../domain/route/route-timeline';
+import type {
+  TimelineItem,
+  TimelinePhase,
+} from '../../../domain/route/route-timeline';
 import { useFormatters } from '../../hooks/use-formatters';
 import { RADII, SIZES, SPACING } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
@@ -20,7 +23,7 @@ const LEG_ICONS = { travel: Route, signalGap: WifiOff, sharingOff: Power };
 interface TimelineRowProps {
   item: TimelineItem;
   title: string;
-  phase: 'past' | 'current' | 'future';
+  phase: TimelinePhase;
   isFirst: boolean;
   isLast: boolean;
   onPress: (time: number) => void;

@@ -8,12 +8,11 @@ import { useTranslation } from 'react-i18next';
 import type { DailyAttendance } from '../../../domain/attendance/daily-attendance';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Notice } from '../../components/feedback/Notice';
-import { useToast, useToastAction } from '../../hooks/use-toast';
 import { Column } from '../../components/layout/Stack';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { useProfile } from '../../hooks/use-profile';
-import { useMarkDayReviewedMutation } from '../../redux/endpoints/attendance-endpoints';
+import { useDayAcceptance } from '../../hooks/use-review-actions';
 import { CorrectionSheet } from './CorrectionSheet';
 
 interface DayActionsProps {
@@ -27,17 +26,11 @@ export function DayActions({
 }: DayActionsProps): JSX.Element {
   const { t } = useTranslation('attendance');
   const navigation = useNavigation();
-  const { showToast } = useToast();
   const isAdmin = useProfile().user.role === 'admin';
-  const [markDayReviewed] = useMarkDayReviewedMutation();
   const [isEditing, setIsEditing] = useState(false);
   const { userId, date } = day;
   const canCorrect = !day.isApproved && (isAdmin || !hasPendingRequest);
-
-  const review = useToastAction(async () => {
-    await markDayReviewed({ userId, date }).unwrap();
-    showToast(t('day.markedReviewed'));
-  });
+  const review = useDayAcceptance(userId, date);
 
   function openRoute(): void {
     if (isAdmin) {

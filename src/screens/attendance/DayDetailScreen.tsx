@@ -10,12 +10,10 @@ import { QueryState } from '../../components/feedback/QueryState';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { Section } from '../../components/layout/Section';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { combineQueries } from '../../hooks/combine-queries';
-import { useAttendanceDays } from '../../hooks/use-attendance-days';
+import { useDayDetail } from '../../hooks/use-day-detail';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useProfile } from '../../hooks/use-profile';
 import type { StackScreenProps } from '../../navigation/route-params';
-import { useGetCorrectionsQuery } from '../../redux/endpoints/attendance-endpoints';
 import { useGetMembersQuery } from '../../redux/endpoints/people-endpoints';
 import { DayActions } from './DayActions';
 import { DayFiguresCard } from './DayFiguresCard';
@@ -58,16 +56,12 @@ interface DayDetailProps {
 
 function DayDetail({ user, date }: DayDetailProps): JSX.Element {
   const { t } = useTranslation('attendance');
-  const query = combineQueries({
-    days: useAttendanceDays(user, { startDate: date, endDate: date }),
-    allCorrections: useGetCorrectionsQuery(user.id),
-  });
+  const query = useDayDetail(user, date);
 
   return (
     <QueryState query={query} skeletonHeights={SKELETON_HEIGHTS}>
-      {({ days: [day], allCorrections }) => {
-        const corrections = allCorrections.filter(item => item.date === date);
-        return day === undefined ? (
+      {({ day, corrections }) =>
+        day === undefined ? (
           <EmptyState
             icon={CalendarOff}
             tone="neutral"
@@ -100,8 +94,8 @@ function DayDetail({ user, date }: DayDetailProps): JSX.Element {
               </Section>
             )}
           </>
-        );
-      }}
+        )
+      }
     </QueryState>
   );
 }

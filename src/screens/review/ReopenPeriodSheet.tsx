@@ -3,11 +3,10 @@ import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../domain/limits';
 import type { ApprovedPeriod } from '../../../domain/schemas/organisation';
-import { useToast } from '../../hooks/use-toast';
 import { TextField } from '../../components/inputs/TextField';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useFormatters } from '../../hooks/use-formatters';
-import { useReopenPeriodMutation } from '../../redux/endpoints/attendance-endpoints';
+import { useReopenPeriod } from '../../hooks/use-period-actions';
 
 interface ReopenPeriodSheetProps {
   period: ApprovedPeriod;
@@ -20,8 +19,7 @@ export function ReopenPeriodSheet({
 }: ReopenPeriodSheetProps): JSX.Element {
   const { t } = useTranslation(['review', 'attendance']);
   const { formatDateRange } = useFormatters();
-  const { showToast } = useToast();
-  const [reopenPeriod] = useReopenPeriodMutation();
+  const reopenPeriod = useReopenPeriod(period.id);
   const [reason, setReason] = useState('');
 
   return (
@@ -31,10 +29,7 @@ export function ReopenPeriodSheet({
       title={t('periods.reopenTitle', { range: formatDateRange(period) })}
       message={t('periods.reopenMessage')}
       confirmLabel={t('periods.reopen')}
-      onConfirm={async () => {
-        await reopenPeriod({ periodId: period.id, reason }).unwrap();
-        showToast(t('periods.reopenedToast'));
-      }}
+      onConfirm={() => reopenPeriod(reason)}
       onClose={onClose}
     >
       <TextField

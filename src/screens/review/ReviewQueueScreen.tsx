@@ -17,7 +17,11 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { useBottomInset } from '../../components/layout/use-bottom-inset';
 import { ListRow } from '../../components/lists/ListRow';
 import { useFormatters } from '../../hooks/use-formatters';
-import { useReviewItems, type ReviewItem } from '../../hooks/use-review-items';
+import {
+  getReviewItemKey,
+  useReviewItems,
+  type ReviewItem,
+} from '../../hooks/use-review-items';
 import { SPACING } from '../../themes/tokens';
 
 const SKELETON_HEIGHTS = [200, 120, 120];
@@ -56,13 +60,13 @@ export function ReviewQueueScreen(): JSX.Element {
           ) : (
             <FlashList
               data={items}
-              keyExtractor={getItemKey}
+              keyExtractor={getReviewItemKey}
               getItemType={item => item.kind}
               contentContainerStyle={{ paddingBottom }}
               maintainVisibleContentPosition={{ disabled: true }}
               renderItem={({ item, index }) => (
                 // The key keeps a typed note from being recycled into another row.
-                <View key={getItemKey(item)} style={styles.item}>
+                <View key={getReviewItemKey(item)} style={styles.item}>
                   {item.kind !== items[index - 1]?.kind && (
                     <Section title={t(SECTION_KEYS[item.kind])} />
                   )}
@@ -75,10 +79,6 @@ export function ReviewQueueScreen(): JSX.Element {
       </QueryState>
     </Screen>
   );
-}
-
-function getItemKey({ kind, userId, date }: ReviewItem): string {
-  return `${kind}:${userId}:${date}`;
 }
 
 interface ReviewCardProps {
