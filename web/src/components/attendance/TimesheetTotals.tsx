@@ -7,11 +7,16 @@ import { useFormatters } from '../../../../src/hooks/use-formatters';
 import { useReportSummary } from '../../../../src/hooks/use-report-summary';
 import { Figure } from './Figure';
 
-export function TimesheetTotals({
-  report,
-}: {
+interface TimesheetTotalsProps {
+  /** Stands above the hours. */
+  label: string;
   report: Extract<Report, { type: 'timesheet' }>;
-}): JSX.Element {
+}
+
+export function TimesheetTotals({
+  label,
+  report,
+}: TimesheetTotalsProps): JSX.Element {
   const { t } = useTranslation(['attendance', 'webRecords']);
   const { formatNumber, formatDistance } = useFormatters();
   const { total, secondary } = useReportSummary(report);
@@ -20,7 +25,7 @@ export function TimesheetTotals({
 
   return (
     <Group justify="space-between">
-      <Figure size="large" label={t('worked')} {...total} />
+      <Figure size="large" label={label} {...total} />
       <Figure {...secondary} />
       <Figure label={t('distance')} value={formatDistance(distanceKm)} />
       <Figure

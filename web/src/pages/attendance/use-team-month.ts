@@ -54,12 +54,16 @@ function useMemberDays({
 }: DateRange): Query<MemberMonth[]> {
   const { organisation } = useProfile();
   const now = useNow();
-  const query = combineQueries({
-    members: useGetMembersQuery(),
-    revisions: useGetSettingsRevisionsQuery(),
-    records: useGetAttendanceQuery({ userId: null, startDate, endDate }),
+  const membersQuery = useGetMembersQuery();
+  const revisionsQuery = useGetSettingsRevisionsQuery();
+  const recordsQuery = useGetAttendanceQuery({
+    userId: null,
+    startDate,
+    endDate,
   });
-  const { members, revisions, records } = query.currentData ?? {};
+  const members = membersQuery.currentData;
+  const revisions = revisionsQuery.currentData;
+  const records = recordsQuery.currentData;
 
   const rows = useMemo(
     () =>
@@ -75,7 +79,10 @@ function useMemberDays({
       }),
     [organisation, members, revisions, records, startDate, endDate, now],
   );
-  return replaceQueryData(query, rows);
+  return replaceQueryData(
+    combineQueries({ membersQuery, revisionsQuery, recordsQuery }),
+    rows,
+  );
 }
 
 /**

@@ -16,11 +16,12 @@ export const ReportSummary = memo(function ReportSummary({
 }: {
   report: Report;
 }): JSX.Element {
+  const { formatDateRange } = useFormatters();
   return (
     <Group align="stretch">
-      <Box flex="3 1 30rem" miw={0} {...CARD_STYLE}>
+      <Box flex="3 1 27rem" miw={0} {...CARD_STYLE}>
         {report.type === 'timesheet' ? (
-          <TimesheetTotals report={report} />
+          <TimesheetTotals label={formatDateRange(report)} report={report} />
         ) : (
           <DailyTotals report={report} />
         )}
@@ -54,7 +55,7 @@ function SiteTotals({ sites }: { sites: readonly SiteTotal[] }): JSX.Element {
       component="section"
       aria-label={t('totals.bySite')}
       tabIndex={0}
-      flex="2 1 20rem"
+      flex="2 1 17rem"
       miw={0}
       mah={208}
       gap="xs"

@@ -1,4 +1,5 @@
 import { Group, Text } from '@mantine/core';
+import { useMediaQuery } from '@mantine/hooks';
 import { useMemo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
@@ -21,10 +22,13 @@ import {
 
 const filtersSchema = z.object({ search: z.string().catch('') });
 
+/** A narrower window leaves out the Team column. */
+const WIDE_WINDOW_QUERY = '(min-width: 1400px)';
+
 const MIN_TABLE_WIDTHS = {
   distance: 700,
-  attendance: 900,
-  timesheet: 1080,
+  attendance: 740,
+  timesheet: 950,
   siteVisits: 700,
 };
 
@@ -82,10 +86,14 @@ function getSearchText(row: ReportRow): string {
 
 function SearchableTable<Row extends ReportRow>({
   rows,
+  columns,
   ...tableProps
 }: SearchableTableProps<Row>): JSX.Element {
   const { t } = useTranslation('webRecords');
   const navigate = useNavigate();
+  const isWide = useMediaQuery(WIDE_WINDOW_QUERY, false, {
+    getInitialValueInEffect: false,
+  });
   const [{ search }, updateFilters] = useUrlFilters(filtersSchema);
   // Rows have no id, and two visits can agree in every field.
   const indexesByRow = useMemo(
@@ -122,6 +130,7 @@ function SearchableTable<Row extends ReportRow>({
       ) : (
         <DataTable
           {...tableProps}
+          columns={columns.filter(({ key }) => isWide || key !== 'team')}
           rows={matchingRows}
           rowHeight={52}
           getRowKey={row => String(indexesByRow.get(row))}

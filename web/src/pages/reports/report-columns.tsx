@@ -145,6 +145,11 @@ export function listTimesheetColumns(
   return [
     createEmployeeColumn(wording),
     createTextColumn('team', t('column.team')),
+    createNumberColumn('workedMs', t('column.hours'), 116, formatDuration),
+    createNumberColumn('distanceKm', t('column.distance'), 104, formatDistance),
+    createNumberColumn('mileagePay', t('totals.mileagePay'), 156, amount =>
+      formatMoney(amount, currency),
+    ),
     createNumberColumn(
       'workedDayCount',
       t('webRecords:reports.workedDays'),
@@ -168,11 +173,6 @@ export function listTimesheetColumns(
       t('attendance:status.holiday'),
       88,
       formatNumber,
-    ),
-    createNumberColumn('workedMs', t('column.hours'), 116, formatDuration),
-    createNumberColumn('distanceKm', t('column.distance'), 104, formatDistance),
-    createNumberColumn('mileagePay', t('totals.mileagePay'), 156, amount =>
-      formatMoney(amount, currency),
     ),
   ];
 }

@@ -74,7 +74,7 @@ function PeriodLog({ entries, onReopen }: PeriodLogProps): JSX.Element {
       getSortValue: ({ event }) => event.createdAt,
       render: ({ event, description }) => (
         <>
-          <Text title={description} truncate>
+          <Text lineClamp={2} textWrap="wrap">
             {description}
           </Text>
           {event.reason && (
@@ -113,7 +113,7 @@ function PeriodLog({ entries, onReopen }: PeriodLogProps): JSX.Element {
       label={t('periods.log')}
       columns={columns}
       rows={entries}
-      rowHeight={64}
+      rowHeight={72}
       getRowKey={({ event }) => event.id}
     />
   );

@@ -100,6 +100,7 @@ export function ApprovePeriodCard(): JSX.Element {
 
 /** What an approval of `range` locks. */
 function PeriodTotals({ range }: { range: DateRange }): JSX.Element {
+  const { t } = useTranslation('attendance');
   const query = useBuildReportQuery(
     { type: 'timesheet', ...range, teamId: null, userId: null },
     { refetchOnMountOrArgChange: true },
@@ -107,7 +108,9 @@ function PeriodTotals({ range }: { range: DateRange }): JSX.Element {
   return (
     <QueryState query={query} skeletonHeights={SKELETON_HEIGHTS}>
       {report =>
-        report.type === 'timesheet' && <TimesheetTotals report={report} />
+        report.type === 'timesheet' && (
+          <TimesheetTotals label={t('worked')} report={report} />
+        )
       }
     </QueryState>
   );

@@ -33,7 +33,7 @@ export function ReviewTable({
     {
       key: 'employee',
       header: t('reports:column.employee'),
-      width: '21%',
+      width: '23%',
       getSortValue: item => item.userName,
       render: ({ userId, userName, date }) => (
         <PersonCell
