@@ -183,6 +183,24 @@ describe('while the phone is offline', () => {
     expect(await fixture.readPoints()).toEqual([]);
   });
 
+  test('the employee is made an admin: the backlog counts, with no position', async () => {
+    const { fixture, phone } = await startOfflinePhone(5);
+    await callFunction(await signInClient(fixture.admin), 'setMemberRole', {
+      userId: fixture.employee.id,
+      role: 'admin',
+    });
+    await phone.session.refreshProfile();
+    await phone.tracking.refresh();
+
+    phone.controls.setOnline(true);
+
+    await waitUntil(async () =>
+      expect(await fixture.readAttendance()).toBeDefined(),
+    );
+    expect(await fixture.readPoints()).toHaveLength(5);
+    expect((await fixture.readStatus())?.position).toBeNull();
+  });
+
   test('the history is erased: a late upload does not bring it back', async () => {
     const { fixture, phone } = await startOfflinePhone(5);
     await callFunction(phone.firebase, 'deleteLocationHistory', {});
