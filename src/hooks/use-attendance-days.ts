@@ -15,11 +15,11 @@ export function useAttendanceDays(
 ) {
   const { organisation } = useProfile();
   const now = useNow();
-  const query = combineQueries({
+  const { currentData, ...queryState } = combineQueries({
     records: useGetAttendanceQuery({ userId: user.id, startDate, endDate }),
     revisions: useGetSettingsRevisionsQuery(),
   });
-  const { records, revisions } = query.currentData ?? {};
+  const { records, revisions } = currentData ?? {};
 
   const days = useMemo(
     () =>
@@ -35,5 +35,5 @@ export function useAttendanceDays(
       }),
     [organisation, user, revisions, records, startDate, endDate, now],
   );
-  return replaceQueryData(query, days);
+  return replaceQueryData(queryState, days);
 }

@@ -21,11 +21,11 @@ const getLivePerson = weakMapMemoize(createLivePerson);
 
 /** Every active employee, by name, with their state at `now`. */
 export function useLivePeople(now: number): Query<LivePerson[]> {
-  const query = combineQueries({
+  const { currentData, ...queryState } = combineQueries({
     members: useGetMembersQuery(),
     statuses: useGetDeviceStatusesQuery(),
   });
-  const { members, statuses } = query.currentData ?? {};
+  const { members, statuses } = currentData ?? {};
   const people = useMemo(
     () =>
       members?.filter(isActiveEmployee).map(user => {
@@ -34,5 +34,5 @@ export function useLivePeople(now: number): Query<LivePerson[]> {
       }),
     [members, statuses, now],
   );
-  return replaceQueryData(query, people);
+  return replaceQueryData(queryState, people);
 }
