@@ -12,7 +12,7 @@ export function listTimeZones(): string[] {
 }
 
 /** Minutes east of UTC at `instant`. */
-export function getUtcOffsetMin(instant: number, timeZone: string): number {
+function getUtcOffsetMin(instant: number, timeZone: string): number {
   const zone = moment.tz.zone(timeZone);
   if (zone === null) {
     throw new RangeError(`timeZone "${timeZone}" is not an IANA zone name`);

@@ -15,11 +15,14 @@ export function useAttendanceDays(
 ) {
   const { organisation } = useProfile();
   const now = useNow();
-  const { currentData, ...queryState } = combineQueries({
-    records: useGetAttendanceQuery({ userId: user.id, startDate, endDate }),
-    revisions: useGetSettingsRevisionsQuery(),
+  const recordsQuery = useGetAttendanceQuery({
+    userId: user.id,
+    startDate,
+    endDate,
   });
-  const { records, revisions } = currentData ?? {};
+  const revisionsQuery = useGetSettingsRevisionsQuery();
+  const records = recordsQuery.currentData;
+  const revisions = revisionsQuery.currentData;
 
   const days = useMemo(
     () =>
@@ -35,5 +38,8 @@ export function useAttendanceDays(
       }),
     [organisation, user, revisions, records, startDate, endDate, now],
   );
-  return replaceQueryData(queryState, days);
+  return replaceQueryData(
+    combineQueries({ recordsQuery, revisionsQuery }),
+    days,
+  );
 }

@@ -21,18 +21,22 @@ const getLivePerson = weakMapMemoize(createLivePerson);
 
 /** Every active employee, by name, with their state at `now`. */
 export function useLivePeople(now: number): Query<LivePerson[]> {
-  const { currentData, ...queryState } = combineQueries({
-    members: useGetMembersQuery(),
-    statuses: useGetDeviceStatusesQuery(),
-  });
-  const { members, statuses } = currentData ?? {};
+  const membersQuery = useGetMembersQuery();
+  const statusesQuery = useGetDeviceStatusesQuery();
+  const members = membersQuery.currentData;
+  const statuses = statusesQuery.currentData;
   const people = useMemo(
     () =>
-      members?.filter(isActiveEmployee).map(user => {
-        const status = statuses?.[user.id];
+      members &&
+      statuses &&
+      members.filter(isActiveEmployee).map(user => {
+        const status = statuses[user.id];
         return getLivePerson(user, status, getActivity(status, now));
       }),
     [members, statuses, now],
   );
-  return replaceQueryData(queryState, people);
+  return replaceQueryData(
+    combineQueries({ membersQuery, statusesQuery }),
+    people,
+  );
 }

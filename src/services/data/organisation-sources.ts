@@ -6,7 +6,7 @@ import { queryOrganisation, type MemberScope } from './member-scope';
 export type DeviceStatusesByUserId = Record<string, DeviceStatus>;
 
 /** The unread count shows as "99+" from here on. */
-export const UNREAD_ALERT_LIMIT = 100;
+const UNREAD_ALERT_LIMIT = 100;
 
 const nameCollator = new Intl.Collator();
 
