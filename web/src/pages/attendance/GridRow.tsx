@@ -61,7 +61,7 @@ export const GridRow = memo(function GridRow({
         onClick={() => onOpenDay(day)}
       >
         {day.needsReview && <FlagSymbol size={10} />}
-        <DayStatusSymbol status={status} />
+        <DayStatusSymbol status={status} size={12} />
       </button>
     );
   }

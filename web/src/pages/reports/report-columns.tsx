@@ -171,7 +171,7 @@ export function listTimesheetColumns(
     createNumberColumn(
       'holidayCount',
       t('attendance:status.holiday'),
-      88,
+      100,
       formatNumber,
     ),
   ];
