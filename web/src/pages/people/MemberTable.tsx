@@ -97,7 +97,7 @@ function useColumns(now: number): Column<MemberRow>[] {
     {
       key: 'lastSeen',
       header: t('columns.lastSeen'),
-      width: 112,
+      width: 118,
       getSortValue: ({ livePerson }) => livePerson?.lastSeenAt ?? null,
       render: ({ livePerson }) =>
         livePerson?.lastSeenAt
