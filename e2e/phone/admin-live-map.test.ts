@@ -9,9 +9,13 @@ import { saveGeofence } from '../../functions/src/geofences/save-geofence';
 import { getStopCollection } from '../../functions/src/ingestion/location-collections';
 import { getCollection } from '../../functions/src/platform/collections';
 import { openDate } from '../support/date-controls';
-import { openPhone } from '../support/phone';
+import { openPhone, type Phone } from '../support/phone';
 import { registerBrowserCleanup } from '../support/register-cleanup';
-import { readOrganisationDocuments, storeDeviceStatus } from './admin-phone';
+import {
+  readOrganisationDocuments,
+  storeDeviceStatus,
+  swipeUp,
+} from './admin-phone';
 import {
   getShiftTime,
   openEmployeePhone,
@@ -45,14 +49,25 @@ function readRingColor(page: Page, activity: string): Promise<string> {
     );
 }
 
+/** The manual clock would time out an upload in flight, so the phone uploads on reconnection. */
+async function advanceMinutes(
+  { controls }: Phone,
+  minuteCount: number,
+): Promise<void> {
+  await controls.setOnline(false);
+  await controls.advanceTime(minuteCount * MINUTE_MS);
+  await controls.setOnline(true);
+}
+
 test('acceptance check 7: a still phone turns the marker amber, and playback shows the stop', async () => {
   const phone = await openEmployeePhone();
   const { page } = await openPhone({ user: phone.fixture.admin });
   await startTracking(phone);
-  await phone.controls.advanceTime(MINUTE_MS);
+  await advanceMinutes(phone, 1);
+
   expect(await readRingColor(page, 'Moving')).toBe(RING_COLORS.green);
 
-  await phone.controls.advanceTime(6 * MINUTE_MS);
+  await advanceMinutes(phone, 6);
 
   expect(await readRingColor(page, 'Stationary')).toBe(RING_COLORS.amber);
   const stops = getStopCollection(phone.fixture.server.firestore).where(
@@ -79,7 +94,7 @@ test('acceptance check 8: an entry clocks the employee in and reaches the inbox,
   const { page } = await openPhone({ user: admin });
 
   await startTracking(phone);
-  await phone.controls.advanceTime(3 * MINUTE_MS);
+  await advanceMinutes(phone, 3);
 
   await pressButton(page, 'Alerts, 1 unread');
   expect(await phone.readDocuments('Attendance')).toMatchObject([
@@ -173,9 +188,7 @@ describe('with a moving and a stationary employee', () => {
     await handle.hover();
     const { x, y } = await handle.boundingBox();
 
-    await page.mouse.down();
-    await page.mouse.move(x + 100, y - 280, { steps: 10 });
-    await page.mouse.up();
+    await swipeUp(page, { x: x + 100, y: y + 12 }, 280);
 
     await waitUntil(async () =>
       expect((await handle.boundingBox()).y).toBeLessThan(y - 200),

@@ -12,6 +12,7 @@ import { openPhone } from '../support/phone';
 import { openTab, pressButton } from './screen-actions';
 
 const SLIDER_THUMB_SIZE = 20;
+const SWIPE_STEP = 20;
 
 export async function openAdminTab(
   { admin }: Pick<OrganisationFixture, 'admin'>,
@@ -115,4 +116,27 @@ export async function pickFutureDate(
   }
   await cell.click();
   return date;
+}
+
+/** Drags with a finger. A mouse drag would end in a click, which a phone does not send. */
+export async function swipeUp(
+  page: Page,
+  { x, y }: { x: number; y: number },
+  distance: number,
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x, y }],
+  });
+  for (let offset = SWIPE_STEP; offset <= distance; offset += SWIPE_STEP) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x, y: y - offset }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
 }
