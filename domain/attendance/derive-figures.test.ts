@@ -85,6 +85,14 @@ describe('manual time', () => {
     });
   });
 
+  test('an entry that starts before the shift is flagged', () => {
+    const entry = { start: parseTime('08:59'), end: parseTime('17:00') };
+
+    expect(derive({ manualEntries: [entry] }).flags).toEqual([
+      'clockInBeforeShift',
+    ]);
+  });
+
   test('an open entry shows the time so far while the shift runs', () => {
     const record = buildAttendance(buildUser(), MONDAY, {
       tracked: null,

@@ -151,12 +151,20 @@ function listFlags(
   { shift, tracked, manualEntries, correction }: AttendanceInputs,
   now: number,
 ): DayFlag[] {
-  const trackedFlags = tracked?.flags ?? [];
-  const isClockOutMissing =
+  const flags = [...(tracked?.flags ?? [])];
+  if (
     now >= shift.end &&
     (correction?.clockOut ?? null) === null &&
-    manualEntries.some(entry => getClockOut(entry, shift) === null);
-  return isClockOutMissing
-    ? [...trackedFlags, 'missingClockOut']
-    : trackedFlags;
+    manualEntries.some(entry => getClockOut(entry, shift) === null)
+  ) {
+    flags.push('missingClockOut');
+  }
+  // The app offers no clock-in before the shift, so the hours changed or the entry was backdated.
+  if (
+    (correction?.clockIn ?? null) === null &&
+    manualEntries.some(entry => entry.start < shift.start)
+  ) {
+    flags.push('clockInBeforeShift');
+  }
+  return flags;
 }

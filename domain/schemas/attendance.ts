@@ -11,6 +11,7 @@ export const dayFlagSchema = z.enum([
   'lateGeofenceClockIn',
   'pointLimit',
   'missingClockOut',
+  'clockInBeforeShift',
   'changedAfterApproval',
 ]);
 export type DayFlag = z.output<typeof dayFlagSchema>;

@@ -3,7 +3,7 @@ import type { OrganisationScope } from './organisation-data';
 
 /** Runs `query`, as part of the scope's transaction when it has one. */
 export async function readDocuments<Document>(
-  { transaction }: OrganisationScope,
+  { transaction }: Partial<OrganisationScope>,
   query: Query<Document>,
 ): Promise<Document[]> {
   const snapshot = await (transaction?.get(query) ?? query.get());
