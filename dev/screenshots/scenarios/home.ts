@@ -114,6 +114,17 @@ export const scenarios: Scenarios = {
       }),
     );
     await context.capture('holiday-ios');
+
+    const leave = {
+      id: 'leave1',
+      startDate: WORK_DATE,
+      endDate: WORK_DATE,
+      note: '',
+    };
+    await pressToggle(
+      await openEmployee(context, { employee: { leavePeriods: [leave] } }),
+    );
+    await context.capture('leave');
   },
 
   async refused(context) {
