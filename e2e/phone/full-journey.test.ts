@@ -111,6 +111,7 @@ test(
 
     await openTab(admin.page, 'People');
     await pressButton(admin.page, 'Maya Okafor');
+    await admin.page.getByRole('radio', { name: 'Route' }).click();
     await pressButton(admin.page, 'Play');
     await admin.page.getByRole('timer').getByText(row.clockOut).waitFor();
     expect(

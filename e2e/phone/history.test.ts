@@ -8,7 +8,12 @@ import {
   startTracking,
 } from './employee-phone';
 import { createRecordedDay, openPhoneTab, RECORDED_DATE } from './recorded-day';
-import { openTab, pressButton, waitForText } from './screen-actions';
+import {
+  openTab,
+  pressButton,
+  waitForHeading,
+  waitForText,
+} from './screen-actions';
 
 registerBrowserCleanup();
 
@@ -58,7 +63,7 @@ test('playback runs from the chosen time to the end of the route', async () => {
 test('a day without points says "No route recorded"', async () => {
   const { page } = await openRoute(addDays(RECORDED_DATE, -1));
 
-  await waitForText(page, 'No route recorded');
+  await waitForHeading(page, 'No route recorded');
   expect(await page.getByRole('slider').count()).toBe(0);
 });
 
@@ -70,7 +75,7 @@ test('offline, a past day says so instead of "No route recorded"', async () => {
 
   await waitForText(page, 'No connection');
   expect(
-    await page.getByText('No route recorded').filter({ visible: true }).count(),
+    await page.getByRole('heading', { name: 'No route recorded' }).count(),
   ).toBe(0);
 });
 
