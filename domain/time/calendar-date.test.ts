@@ -3,6 +3,7 @@ import {
   getMonthRange,
   getWeekRange,
   listDates,
+  splitRange,
 } from './calendar-date';
 
 test('adding days crosses a leap day', () => {
@@ -27,4 +28,13 @@ test('a reversed range has no dates', () => {
   expect(listDates({ startDate: '2027-01-10', endDate: '2027-01-01' })).toEqual(
     [],
   );
+});
+
+test('a split range ends with the remaining days', () => {
+  expect(
+    splitRange({ startDate: '2027-01-01', endDate: '2027-01-09' }, 7),
+  ).toEqual([
+    { startDate: '2027-01-01', endDate: '2027-01-07' },
+    { startDate: '2027-01-08', endDate: '2027-01-09' },
+  ]);
 });

@@ -30,6 +30,19 @@ export function listDates(range: DateRange): string[] {
   );
 }
 
+/** Consecutive ranges of `dayCount` days that cover `range`. The last may be shorter. */
+export function splitRange(range: DateRange, dayCount: number): DateRange[] {
+  return listDates(range)
+    .filter((_, index) => index % dayCount === 0)
+    .map(startDate => {
+      const endDate = addDays(startDate, dayCount - 1);
+      return {
+        startDate,
+        endDate: endDate < range.endDate ? endDate : range.endDate,
+      };
+    });
+}
+
 export function isDateInRange(date: string, range: DateRange): boolean {
   return range.startDate <= date && date <= range.endDate;
 }

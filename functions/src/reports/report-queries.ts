@@ -1,11 +1,7 @@
 // A report reads its range a few dates at a time and streams each query, so
 // that its memory follows the rows that it returns and not the documents.
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import {
-  listDates,
-  addDays,
-  type DateRange,
-} from '../../../domain/time/calendar-date';
+import { splitRange, type DateRange } from '../../../domain/time/calendar-date';
 import type { ReportContext } from './report-context';
 
 const EMPLOYEE_DAYS_PER_PAGE = 16_000;
@@ -16,15 +12,7 @@ const MAX_IN_VALUES = 30;
 /** The requested range in consecutive parts, oldest first. */
 export function listPageRanges({ request, users }: ReportContext): DateRange[] {
   const dayCount = Math.ceil(EMPLOYEE_DAYS_PER_PAGE / (users.length + 1));
-  return listDates(request)
-    .filter((_, index) => index % dayCount === 0)
-    .map(startDate => {
-      const endDate = addDays(startDate, dayCount - 1);
-      return {
-        startDate,
-        endDate: endDate < request.endDate ? endDate : request.endDate,
-      };
-    });
+  return splitRange(request, dayCount);
 }
 
 /** The queries that together find the report's documents of `collection` in `range`. */

@@ -1,6 +1,6 @@
 import { orderBy, where } from 'firebase/firestore';
-import type { DateRange } from '../../../domain/time/calendar-date';
-import { mapSource } from '../firebase/live-source';
+import { splitRange, type DateRange } from '../../../domain/time/calendar-date';
+import { concatSources, mapSource } from '../firebase/live-source';
 import { queryOrganisation, type MemberScope } from './member-scope';
 
 export interface AttendanceFilter extends DateRange {
@@ -8,17 +8,26 @@ export interface AttendanceFilter extends DateRange {
   userId: string | null;
 }
 
+/** Everyone's month can be tens of thousands of documents. */
+const DAYS_PER_ORGANISATION_QUERY = 7;
+
 export function watchAttendance(
   scope: MemberScope,
-  { userId, startDate, endDate }: AttendanceFilter,
+  { userId, ...range }: AttendanceFilter,
 ) {
-  return queryOrganisation(
-    scope,
-    'Attendance',
-    ...(userId === null ? [] : [where('userId', '==', userId)]),
-    where('date', '>=', startDate),
-    where('date', '<=', endDate),
-  );
+  const watchRange = ({ startDate, endDate }: DateRange) =>
+    queryOrganisation(
+      scope,
+      'Attendance',
+      ...(userId === null ? [] : [where('userId', '==', userId)]),
+      where('date', '>=', startDate),
+      where('date', '<=', endDate),
+    );
+  return userId === null
+    ? concatSources(
+        splitRange(range, DAYS_PER_ORGANISATION_QUERY).map(watchRange),
+      )
+    : watchRange(range);
 }
 
 /** Oldest first, as `findRevision` expects. */

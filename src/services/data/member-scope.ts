@@ -6,6 +6,7 @@ import type {
 import type { User } from '../../../domain/schemas/user';
 import {
   createQuerySource,
+  limitFirstValueDelay,
   type ListenerDependencies,
   type LiveSource,
 } from '../firebase/live-source';
@@ -21,8 +22,10 @@ export function queryOrganisation<Name extends CollectionName>(
   name: Name,
   ...constraints: QueryConstraint[]
 ): LiveSource<DocumentOf<Name>[]> {
-  return createQuerySource(scope, name, [
-    where('orgId', '==', scope.user.orgId),
-    ...constraints,
-  ]);
+  return limitFirstValueDelay(
+    createQuerySource(scope, name, [
+      where('orgId', '==', scope.user.orgId),
+      ...constraints,
+    ]),
+  );
 }

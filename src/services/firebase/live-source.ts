@@ -115,19 +115,61 @@ export function mapSource<Input, Output>(
     source(value => onValue(transform(value)), onError);
 }
 
+/** Fails when the server has not answered in time. The listener stays, so a late answer still arrives. */
+export function limitFirstValueDelay<Value>(
+  source: LiveSource<Value>,
+): LiveSource<Value> {
+  return (onValue, onError) => {
+    const timer = setTimeout(
+      () => onError(new DomainError('unreachable')),
+      FIRST_VALUE_TIMEOUT_MS,
+    );
+    const unsubscribe = source(value => {
+      clearTimeout(timer);
+      onValue(value);
+    }, onError);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  };
+}
+
+/**
+ * The items of every source, in order. Each starts when the one before has
+ * answered, so that a large result arrives in parts with a timeout each.
+ */
+export function concatSources<Item>(
+  sources: LiveSource<Item[]>[],
+): LiveSource<Item[]> {
+  return (onValue, onError) => {
+    const parts: Item[][] = [];
+    const unsubscribes: Unsubscribe[] = [];
+
+    function advance(): void {
+      const index = parts.length;
+      const source = sources[index];
+      if (source === undefined) {
+        onValue(parts.flat());
+      } else if (index === unsubscribes.length) {
+        const unsubscribe = source(items => {
+          parts[index] = items;
+          advance();
+        }, onError);
+        unsubscribes.push(unsubscribe);
+      }
+    }
+
+    advance();
+    return () => unsubscribes.forEach(unsubscribe => unsubscribe());
+  };
+}
+
 export function readFirstValue<Value>(
   source: LiveSource<Value>,
 ): Promise<Value> {
   let unsubscribe: Unsubscribe;
-  let timer: ReturnType<typeof setTimeout>;
   return new Promise<Value>((resolve, reject) => {
     unsubscribe = source(resolve, reject);
-    timer = setTimeout(
-      () => reject(new DomainError('unreachable')),
-      FIRST_VALUE_TIMEOUT_MS,
-    );
-  }).finally(() => {
-    clearTimeout(timer);
-    unsubscribe();
-  });
+  }).finally(() => unsubscribe());
 }
