@@ -2,7 +2,7 @@ import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LivePerson } from '../../../domain/live/live-person';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Column } from '../../components/layout/Stack';
@@ -33,6 +33,7 @@ export function PeopleList({
   onClearFilter,
 }: PeopleListProps): JSX.Element {
   const { t } = useTranslation('liveMap');
+  const { height: windowHeight } = useWindowDimensions();
   const SheetScrollView = useBottomSheetScrollableCreator();
   const renderRow = useCallback(
     ({ item }: { item: LivePerson }) => (
@@ -44,6 +45,8 @@ export function PeopleList({
   return (
     <FlashList
       data={people}
+      // The sheet has no height until its first layout, and an unbounded list renders every row.
+      style={{ maxHeight: windowHeight }}
       keyExtractor={person => person.user.id}
       renderItem={renderRow}
       renderScrollComponent={SheetScrollView}
