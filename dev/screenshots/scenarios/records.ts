@@ -33,7 +33,7 @@ export const scenarios: Scenarios = {
     await pressButton(page, 'Close');
 
     await openDate(page, calendar.holidayDate);
-    await page.getByText('No route recorded').waitFor();
+    await page.getByRole('heading', { name: 'No route recorded' }).waitFor();
     await capture('history-empty');
   },
 
