@@ -25,6 +25,12 @@ export const geofenceFormSchema = editableGeofenceSchema
   .transform(({ center, ...fields }) => ({ ...fields, ...center }));
 export type GeofenceFormValues = z.input<typeof geofenceFormSchema>;
 
+export const GEOFENCE_SWITCHES = [
+  'autoClockIn',
+  'alertEnter',
+  'alertExit',
+] as const;
+
 const NEW_GEOFENCE_VALUES: GeofenceFormValues = {
   name: '',
   center: '',

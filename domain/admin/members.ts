@@ -1,6 +1,6 @@
 import type { Consent } from '../schemas/consent';
 import type { Team } from '../schemas/organisation';
-import type { User } from '../schemas/user';
+import type { LeavePeriod, User } from '../schemas/user';
 import { matchesSearch } from '../text-search';
 
 export type MemberAction =
@@ -19,6 +19,17 @@ export type MemberGroup =
 /** Only these members are asked for consent and appear on the live map. */
 export function isActiveEmployee({ active, role }: User): boolean {
   return active && role === 'employee';
+}
+
+/** Only these members have attendance and routes. */
+export function hasBeenEmployee({ membershipPeriods }: User): boolean {
+  return membershipPeriods.length > 0;
+}
+
+export function listLeaveNewestFirst({ leavePeriods }: User): LeavePeriod[] {
+  return [...leavePeriods].sort((first, second) =>
+    second.startDate.localeCompare(first.startDate),
+  );
 }
 
 /** What `viewerId` can do with `member`. The server refuses to remove the last admin. */

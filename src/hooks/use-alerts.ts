@@ -1,14 +1,19 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   groupAlertsByDate,
   type AlertGroup,
 } from '../../domain/admin/alert-groups';
+import { addDays } from '../../domain/time/calendar-date';
+import type { DateStyle } from '../i18n/formatters';
 import {
   useGetAlertsQuery,
   useGetUnreadAlertCountQuery,
   useMarkAlertsReadMutation,
 } from '../redux/endpoints/geofence-endpoints';
 import { replaceQueryData, type Query } from './combine-queries';
+import { useFormatters } from './use-formatters';
+import { useToday } from './use-now';
 import { useProfile } from './use-profile';
 
 const PAGE_SIZE = 50;
@@ -53,4 +58,18 @@ export function useAlertInbox(): AlertInbox {
     hasMore: alerts?.length === alertCount,
     loadMore: () => setAlertCount(alertCount + PAGE_SIZE),
   };
+}
+
+/** Returns a function that gives "Today", "Yesterday", or else the date in `style`. */
+export function useAlertDateFormatter(
+  style: DateStyle,
+): (date: string) => string {
+  const { t } = useTranslation('alerts');
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const namesByDate = {
+    [today]: t('today'),
+    [addDays(today, -1)]: t('yesterday'),
+  };
+  return date => namesByDate[date] ?? formatDate(date, style);
 }

@@ -32,18 +32,24 @@ export function useAttendanceText() {
     return name === 'distanceKm' ? formatDistance(value) : formatTime(value);
   }
 
+  /** "09:01–16:58", "From 09:02", or why there are no times. */
+  function describeTimes(day: DailyAttendance): string {
+    if (day.clockIn === null) {
+      return (
+        day.note || t(day.isInProgress ? 'notClockedIn' : 'nothingRecorded')
+      );
+    }
+    return day.isInProgress
+      ? t('from', { time: formatTime(day.clockIn) })
+      : `${formatFigure(day, 'clockIn')}–${formatFigure(day, 'clockOut')}`;
+  }
+
   return {
-    /** "09:01–16:58", "From 09:02", or why there are no times. */
-    describeTimes: (day: DailyAttendance): string => {
-      if (day.clockIn === null) {
-        return (
-          day.note || t(day.isInProgress ? 'notClockedIn' : 'nothingRecorded')
-        );
-      }
-      return day.isInProgress
-        ? t('from', { time: formatTime(day.clockIn) })
-        : `${formatFigure(day, 'clockIn')}–${formatFigure(day, 'clockOut')}`;
-    },
+    describeTimes,
+
+    /** How the day was clocked in, or why it was not. */
+    describeSource: (day: DailyAttendance): string =>
+      day.source === null ? describeTimes(day) : t(`source.${day.source}`),
 
     /** Each figure, with its measured value where a correction changed it. */
     listFigures: (day: DailyAttendance) =>

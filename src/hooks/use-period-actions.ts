@@ -1,9 +1,15 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { requestSchemas } from '../../domain/api/requests';
+import { hasApprovedDate } from '../../domain/attendance/approved-periods';
 import { isDateInRange, type DateRange } from '../../domain/time/calendar-date';
 import {
   useApprovePeriodMutation,
   useReopenPeriodMutation,
 } from '../redux/endpoints/attendance-endpoints';
+import { useFormSubmit } from './use-form-submit';
+import { useProfile } from './use-profile';
 import { useReviewItems } from './use-review-items';
 import { useToast } from './use-toast';
 
@@ -14,9 +20,12 @@ export function usePeriodApproval(range: DateRange) {
   const { t } = useTranslation('review');
   const { showToast } = useToast();
   const [sendApproval] = useApprovePeriodMutation();
+  const { organisation } = useProfile();
   const { currentData: items = [] } = useReviewItems();
 
   return {
+    /** True when a date of `range` is approved already. */
+    isLocked: hasApprovedDate(organisation, range),
     openItemCount: items.filter(({ date }) => isDateInRange(date, range))
       .length,
     approvePeriod: async () => {
@@ -26,15 +35,20 @@ export function usePeriodApproval(range: DateRange) {
   };
 }
 
-export function useReopenPeriod(
-  periodId: string,
-): (reason: string) => Promise<void> {
+const reopenFormSchema = requestSchemas.reopenPeriod.pick({ reason: true });
+
+export function useReopenPeriodForm(periodId: string, onSaved: () => void) {
   const { t } = useTranslation('review');
   const { showToast } = useToast();
-  const [sendReopening] = useReopenPeriodMutation();
-
-  return async reason => {
-    await sendReopening({ periodId, reason }).unwrap();
+  const [reopenPeriod] = useReopenPeriodMutation();
+  const form = useForm({
+    resolver: zodResolver(reopenFormSchema),
+    defaultValues: { reason: '' },
+  });
+  const submission = useFormSubmit(form, async ({ reason }) => {
+    await reopenPeriod({ periodId, reason }).unwrap();
+    onSaved();
     showToast(t('periods.reopenedToast'));
-  };
+  });
+  return { form, submission };
 }

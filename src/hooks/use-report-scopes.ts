@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { hasBeenEmployee, isActiveEmployee } from '../../domain/admin/members';
 import {
   useGetMembersQuery,
   useGetTeamsQuery,
@@ -24,10 +25,8 @@ export function useReportScopes(): ReportScopeOption[] {
   const { t } = useTranslation('reports');
   const { data: teams = [] } = useGetTeamsQuery();
   const { data: members = [] } = useGetMembersQuery();
-  const employees = members.filter(user => user.membershipPeriods.length > 0);
-  const currentEmployees = employees.filter(
-    user => user.active && user.role === 'employee',
-  );
+  const employees = members.filter(hasBeenEmployee);
+  const currentEmployees = employees.filter(isActiveEmployee);
 
   const options = [
     {

@@ -8,14 +8,14 @@ import {
   type SettingsFormValues,
 } from '../../domain/admin/form-schemas';
 import type { EditableSettings } from '../../domain/schemas/settings';
-import { useToast } from './use-toast';
-import { useFormSubmit } from './use-form-submit';
+import { useUpdateSettingsMutation } from '../redux/endpoints/settings-endpoints';
+import { useFormSubmit, type FormSubmit } from './use-form-submit';
 import { useProfile } from './use-profile';
 import {
   useSettingsWarnings,
   type SettingsWarning,
 } from './use-settings-warnings';
-import { useUpdateSettingsMutation } from '../redux/endpoints/settings-endpoints';
+import { useToast } from './use-toast';
 
 export type SettingsForm = UseFormReturn<
   SettingsFormValues,
@@ -23,14 +23,22 @@ export type SettingsForm = UseFormReturn<
   EditableSettings
 >;
 
+interface SettingsConfirmation {
+  message: string;
+  isDestructive: boolean;
+  /** Rejects with a `Failure`. */
+  onConfirm: () => Promise<void>;
+  onClose: () => void;
+}
+
 interface SettingsEditor {
   form: SettingsForm;
   warnings: SettingsWarning[];
-  /** Saves, unless the change has warnings: then it sets `unconfirmedSettings`. */
-  submission: ReturnType<typeof useFormSubmit>;
-  unconfirmedSettings: EditableSettings | null;
-  saveSettings: (settings: EditableSettings) => Promise<void>;
-  closeConfirmation: () => void;
+  /** Saves, unless the change has warnings: then it sets `confirmation`. */
+  submission: FormSubmit;
+  /** An `ErrorReason` whose field cannot take the focus, and so may be out of view. */
+  error: string | undefined;
+  confirmation: SettingsConfirmation | null;
   undoChanges: () => void;
 }
 
@@ -53,7 +61,12 @@ export function useSettingsForm(): SettingsEditor {
     control: form.control,
     compute: (current: SettingsFormValues) => current,
   });
-  const warnings = useSettingsWarnings(values);
+  const { isDirty, errors } = form.formState;
+  const changeWarnings = useSettingsWarnings(values);
+  // After a save, the form has the new values before the profile has.
+  const warnings = isDirty ? changeWarnings : [];
+  const hasWarning = (kind: SettingsWarning['kind']) =>
+    warnings.some(warning => warning.kind === kind);
 
   async function saveSettings(next: EditableSettings): Promise<void> {
     await updateSettings(next).unwrap();
@@ -73,9 +86,17 @@ export function useSettingsForm(): SettingsEditor {
     form,
     warnings,
     submission,
-    unconfirmedSettings,
-    saveSettings,
-    closeConfirmation: () => setUnconfirmedSettings(null),
+    error: submission.formError ?? errors.workDays?.message,
+    confirmation: unconfirmedSettings && {
+      message: t(
+        hasWarning('reconsent')
+          ? 'effects.confirmReconsentMessage'
+          : 'effects.confirmMessage',
+      ),
+      isDestructive: hasWarning('deletion'),
+      onConfirm: () => saveSettings(unconfirmedSettings),
+      onClose: () => setUnconfirmedSettings(null),
+    },
     undoChanges: () => form.reset(savedValues, { keepDirtyValues: false }),
   };
 }

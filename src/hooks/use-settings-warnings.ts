@@ -4,12 +4,14 @@ import { getSettingsEffects } from '../../domain/admin/settings-effects';
 import type { WidenedTerm } from '../../domain/consent/widened-terms';
 import type { ConsentTerms } from '../../domain/schemas/consent';
 import { useGetMembersQuery } from '../redux/endpoints/people-endpoints';
+import type { Tone } from '../themes/tokens';
 import { useProfile } from './use-profile';
 
 export interface SettingsWarning {
   /** The setting that causes it. */
   term: WidenedTerm;
   kind: 'reconsent' | 'deletion';
+  tone: Tone;
   message: string;
 }
 
@@ -32,6 +34,7 @@ export function useSettingsWarnings(next: ConsentTerms): SettingsWarning[] {
     (term): SettingsWarning => ({
       term,
       kind: 'reconsent',
+      tone: 'warning',
       message: t('effects.reconsent', {
         people,
         reason: t(`effects.reasons.${term}`),
@@ -40,7 +43,12 @@ export function useSettingsWarnings(next: ConsentTerms): SettingsWarning[] {
   );
   if (isRetentionShortened) {
     const message = t('effects.deletion', { days: next.retentionDays });
-    warnings.push({ term: 'retentionDays', kind: 'deletion', message });
+    warnings.push({
+      term: 'retentionDays',
+      kind: 'deletion',
+      tone: 'danger',
+      message,
+    });
   }
   return warnings;
 }

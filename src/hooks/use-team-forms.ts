@@ -9,6 +9,7 @@ import { workHoursSchema } from '../../domain/schemas/settings';
 import { getTeamHours } from '../../domain/time/work-schedule';
 import {
   useCreateTeamMutation,
+  useDeleteTeamMutation,
   useRenameTeamMutation,
 } from '../redux/endpoints/people-endpoints';
 import { useSetTeamHoursMutation } from '../redux/endpoints/settings-endpoints';
@@ -82,5 +83,16 @@ export function useTeamHoursForm(
     consentWarning: needsConsent
       ? t('team.hoursNeedConsent', { count: memberCount })
       : null,
+  };
+}
+
+/** The returned function rejects with a `Failure`. */
+export function useDeleteTeam(teamId: string): () => Promise<void> {
+  const { t } = useTranslation('people');
+  const { showToast } = useToast();
+  const [deleteTeam] = useDeleteTeamMutation();
+  return async () => {
+    await deleteTeam({ teamId }).unwrap();
+    showToast(t('team.deleted'));
   };
 }

@@ -2,6 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayFlag } from '../../../domain/schemas/attendance';
+import { getFlagTone } from '../../themes/status-tones';
 import { Notice } from '../feedback/Notice';
 import { Column } from '../layout/Stack';
 
@@ -21,7 +22,7 @@ export function DayFlags({
         <Notice
           key={flag}
           icon={Flag}
-          tone={isReviewed ? 'neutral' : 'warning'}
+          tone={getFlagTone(isReviewed)}
           message={t(`flags.${flag}`)}
         />
       ))}

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { RecordedRoute } from '../../../domain/route/recorded-route';
 import { addDays } from '../../../domain/time/calendar-date';
 import type { ShiftLookup } from '../../../domain/time/shift';
+import type { Query } from '../../hooks/combine-queries';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useToday } from '../../hooks/use-now';
 import { useRouteText } from '../../hooks/use-route-text';
@@ -14,7 +15,7 @@ import { PillButton } from '../buttons/PillButton';
 import { DateCalendar } from '../calendars/DateCalendar';
 import { WeekStrip } from '../calendars/WeekStrip';
 import { EmptyState } from '../feedback/EmptyState';
-import { QueryState, type QueryResult } from '../feedback/QueryState';
+import { QueryState } from '../feedback/QueryState';
 import { Row } from '../layout/Stack';
 import { ModalSheet } from '../sheets/ModalSheet';
 import { TextBlock } from '../text/TextBlock';
@@ -28,7 +29,7 @@ interface RouteBrowserProps {
   date: string;
   onDateChange: (date: string) => void;
   getShift: ShiftLookup;
-  query: QueryResult<{ route: RecordedRoute | null }>;
+  query: Query<{ route: RecordedRoute | null }>;
   initialTime?: number;
 }
 

@@ -10,13 +10,11 @@ import { Row } from '../../components/layout/Stack';
 import { TextBlock } from '../../components/text/TextBlock';
 import { Typography } from '../../components/text/Typography';
 import { useFormatters } from '../../hooks/use-formatters';
+import { ALERT_TYPE_TONES } from '../../themes/status-tones';
 import { RADII, SPACING } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
 
-const TYPE_APPEARANCES = {
-  enter: { icon: LogIn, tone: 'accent' },
-  exit: { icon: LogOut, tone: 'neutral' },
-} as const;
+const TYPE_ICONS = { enter: LogIn, exit: LogOut };
 
 interface AlertRowProps {
   alert: GeofenceEvent;
@@ -44,7 +42,11 @@ export function AlertRow({
   return (
     <Touchable aria-label={labelParts.join(', ')} onPress={onPress}>
       <Row style={styles.row}>
-        <IconCircle {...TYPE_APPEARANCES[alert.type]} size={40} />
+        <IconCircle
+          icon={TYPE_ICONS[alert.type]}
+          tone={ALERT_TYPE_TONES[alert.type]}
+          size={40}
+        />
         <TextBlock
           title={alert.userName}
           subtitle={description}

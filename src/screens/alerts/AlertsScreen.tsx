@@ -6,7 +6,6 @@ import {
   type AlertGroup,
 } from '../../../domain/admin/alert-groups';
 import type { GeofenceEvent } from '../../../domain/schemas/geofence';
-import { addDays } from '../../../domain/time/calendar-date';
 import { PillButton } from '../../components/buttons/PillButton';
 import { ScreenEmptyState } from '../../components/feedback/ScreenEmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
@@ -14,9 +13,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SectionedList } from '../../components/lists/SectionedList';
-import { useAlertInbox } from '../../hooks/use-alerts';
-import { useFormatters } from '../../hooks/use-formatters';
-import { useToday } from '../../hooks/use-now';
+import { useAlertDateFormatter, useAlertInbox } from '../../hooks/use-alerts';
 import type { StackScreenProps } from '../../navigation/route-params';
 import { AlertRow } from './AlertRow';
 
@@ -24,18 +21,8 @@ export function AlertsScreen({
   navigation,
 }: StackScreenProps<'Alerts'>): JSX.Element {
   const { t } = useTranslation('alerts');
-  const { formatDate } = useFormatters();
-  const today = useToday();
+  const formatAlertDate = useAlertDateFormatter('long');
   const { query, unreadSince, hasMore, loadMore } = useAlertInbox();
-
-  function getDateTitle(date: string): string {
-    if (date === today) {
-      return t('today');
-    }
-    return date === addDays(today, -1)
-      ? t('yesterday')
-      : formatDate(date, 'long');
-  }
 
   function renderAlert(alert: GeofenceEvent): JSX.Element {
     const { userId, workDate, ts } = alert;
@@ -76,7 +63,7 @@ export function AlertsScreen({
       <SectionedList
         sections={groups.map(({ date, alerts }) => ({
           key: date,
-          header: <Section title={getDateTitle(date)} />,
+          header: <Section title={formatAlertDate(date)} />,
           items: alerts,
         }))}
         getItemKey={alert => alert.id}

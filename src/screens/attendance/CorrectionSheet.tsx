@@ -1,18 +1,13 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type JSX } from 'react';
+import type { JSX } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { DailyAttendance } from '../../../domain/attendance/daily-attendance';
 import { getTeamHours } from '../../../domain/time/work-schedule';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
-import { PillButton } from '../../components/buttons/PillButton';
-import { InlineError } from '../../components/feedback/InlineError';
-import { useToast } from '../../hooks/use-toast';
+import { FormSheet } from '../../components/sheets/FormSheet';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { useFormSubmit } from '../../hooks/use-form-submit';
 import { TimeField } from '../../components/inputs/TimeField';
-import { DiscardChangesSheet } from '../../components/sheets/DiscardChangesSheet';
-import { ModalSheet } from '../../components/sheets/ModalSheet';
 import { Typography } from '../../components/text/Typography';
 import { useCorrectionForm } from '../../hooks/use-correction-form';
 import { useFormatters } from '../../hooks/use-formatters';
@@ -34,37 +29,18 @@ export function CorrectionSheet({
 }: CorrectionSheetProps): JSX.Element {
   const { t } = useTranslation('attendance');
   const { formatDate, distanceUnit } = useFormatters();
-  const { showToast } = useToast();
   const hours = getTeamHours(useProfile().settings, day.teamId);
-  const { form, isAdmin, saveCorrection } = useCorrectionForm(day);
-  const { isDirty } = form.formState;
-  const [isDiscarding, setIsDiscarding] = useState(false);
-  const { submit, isSubmitting, formError } = useFormSubmit(
-    form,
-    async request => {
-      await saveCorrection(request);
-      showToast(t(isAdmin ? 'correction.saved' : 'correction.sent'));
-      onClose();
-    },
-  );
+  const { form, submission, isAdmin } = useCorrectionForm(day, onClose);
 
   return (
-    <ModalSheet
-      isVisible
+    <FormSheet
       icon={Pencil}
       title={t(isAdmin ? 'day.edit' : 'day.requestCorrection')}
       subtitle={formatDate(day.date, 'long')}
-      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
-      footer={
-        <>
-          <InlineError error={formError} />
-          <PillButton
-            label={t(isAdmin ? 'correction.save' : 'correction.send')}
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }
+      submitLabel={t(isAdmin ? 'correction.save' : 'correction.send')}
+      submission={submission}
+      hasChanges={form.formState.isDirty}
+      onClose={onClose}
     >
       <Typography color="textSecondary">{t('correction.intro')}</Typography>
       <ButtonRow>
@@ -98,11 +74,6 @@ export function CorrectionSheet({
         label={t('correction.reason')}
         hint={t('correction.reasonPlaceholder')}
       />
-      <DiscardChangesSheet
-        isVisible={isDiscarding}
-        onDiscard={onClose}
-        onClose={() => setIsDiscarding(false)}
-      />
-    </ModalSheet>
+    </FormSheet>
   );
 }

@@ -19,7 +19,7 @@ interface DayFiguresCardProps {
 export function DayFiguresCard({ day }: DayFiguresCardProps): JSX.Element {
   const { t } = useTranslation('attendance');
   const { formatDuration } = useFormatters();
-  const { listFigures, describeTimes } = useAttendanceText();
+  const { listFigures, describeSource } = useAttendanceText();
 
   return (
     <Card>
@@ -49,7 +49,7 @@ export function DayFiguresCard({ day }: DayFiguresCardProps): JSX.Element {
         ))}
       </Row>
       <Typography variant="secondary" color="textSecondary">
-        {day.source === null ? describeTimes(day) : t(`source.${day.source}`)}
+        {describeSource(day)}
       </Typography>
     </Card>
   );

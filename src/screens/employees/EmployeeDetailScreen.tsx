@@ -6,6 +6,8 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { hasBeenEmployee } from '../../../domain/admin/members';
+import { getFirstName } from '../../../domain/first-name';
 import type { User } from '../../../domain/schemas/user';
 import { AttendanceMonth } from '../../components/attendance/AttendanceMonth';
 import { ScreenEmptyState } from '../../components/feedback/ScreenEmptyState';
@@ -77,7 +79,7 @@ function MemberDetail({ member, date, time }: MemberDetailProps): JSX.Element {
     segment !== 'route' || height / fontScale >= MIN_HEIGHT_FOR_ROUTE_BADGES;
   const header = <MemberHeader member={member} hasBadges={hasBadges} />;
 
-  if (member.role === 'admin' && member.membershipPeriods.length === 0) {
+  if (member.role === 'admin' && !hasBeenEmployee(member)) {
     return (
       <>
         {header}
@@ -113,7 +115,7 @@ function MemberDetail({ member, date, time }: MemberDetailProps): JSX.Element {
             color="textSecondary"
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
-            {t('detail.routeNotice', { name: member.name.split(' ')[0] })}
+            {t('detail.routeNotice', { name: getFirstName(member.name) })}
           </Typography>
         </Row>
       </Column>

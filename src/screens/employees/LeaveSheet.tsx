@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listLeaveNewestFirst } from '../../../domain/admin/members';
 import type { LeavePeriod, User } from '../../../domain/schemas/user';
 import { IconButton } from '../../components/buttons/IconButton';
 import { PillButton } from '../../components/buttons/PillButton';
@@ -26,9 +27,7 @@ export function LeaveSheet({ member, onClose }: LeaveSheetProps): JSX.Element {
   const [removeLeave] = useRemoveLeaveMutation();
   const [isAdding, setIsAdding] = useState(false);
   const [leaveToRemove, setLeaveToRemove] = useState<LeavePeriod | null>(null);
-  const newestFirst = [...member.leavePeriods].sort((first, second) =>
-    second.startDate.localeCompare(first.startDate),
-  );
+  const newestFirst = listLeaveNewestFirst(member);
 
   return (
     <ModalSheet

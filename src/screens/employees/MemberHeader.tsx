@@ -5,7 +5,6 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { getConsentStatus } from '../../../domain/consent/consent-status';
 import { isBatteryLow, type LiveState } from '../../../domain/live/live-person';
 import type { User } from '../../../domain/schemas/user';
 import { Avatar } from '../../components/badges/Avatar';
@@ -16,15 +15,15 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { Touchable } from '../../components/buttons/Touchable';
 import { Row } from '../../components/layout/Stack';
 import { TextBlock } from '../../components/text/TextBlock';
+import { useConsentSummary } from '../../hooks/use-consent-summary';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useLivePeople } from '../../hooks/use-live-people';
 import { useMemberDescription } from '../../hooks/use-member-description';
 import { useNow } from '../../hooks/use-now';
-import { useProfile } from '../../hooks/use-profile';
-import { useGetConsentsQuery } from '../../redux/endpoints/privacy-endpoints';
+import { CONSENT_STATUS_TONES } from '../../themes/status-tones';
 import { SIZES, SPACING } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
-import { CONSENT_APPEARANCES } from '../people/ConsentBadge';
+import { CONSENT_ICONS } from '../people/ConsentBadge';
 import { ConsentRecordSheet } from '../people/ConsentRecordSheet';
 import { useShareDataExport } from '../privacy/use-share-data-export';
 import { MemberMenuSheet } from './MemberMenuSheet';
@@ -34,29 +33,24 @@ interface MemberProps {
 }
 
 function ConsentSummary({ member }: MemberProps): JSX.Element | null {
-  const { t } = useTranslation('people');
-  const { settings } = useProfile();
-  const { formatDateOf } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
-  const consents = useGetConsentsQuery(member.id).currentData;
+  const summary = useConsentSummary(member);
 
-  if (consents === undefined) {
+  if (summary === undefined) {
     return null;
   }
-  const [consent = null] = consents;
-  const status = getConsentStatus(consent, settings, member);
-  const { icon, tone } = CONSENT_APPEARANCES[status];
+  const { consent, status, label } = summary;
+  const icon = CONSENT_ICONS[status];
   if (consent === null) {
-    return <Badge icon={icon} label={t('consent.summary.missing')} />;
+    return <Badge icon={icon} label={label} />;
   }
-  const date = formatDateOf(consent.withdrawnAt ?? consent.givenAt, 'withYear');
   return (
     <>
       <Touchable onPress={() => setIsOpen(true)} style={styles.consentTarget}>
         <Badge
           icon={icon}
-          tone={status === 'given' ? 'neutral' : tone}
-          label={t(`consent.summary.${status}`, { date })}
+          tone={status === 'given' ? 'neutral' : CONSENT_STATUS_TONES[status]}
+          label={label}
         />
       </Touchable>
       {isOpen && (

@@ -13,15 +13,14 @@ import {
   type MemberAction,
 } from '../../../domain/admin/members';
 import type { User } from '../../../domain/schemas/user';
-import { useToast } from '../../hooks/use-toast';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { ModalSheet } from '../../components/sheets/ModalSheet';
 import {
-  useAccessActions,
+  useAccessChange,
   type AccessAction,
-} from '../../hooks/use-access-actions';
+} from '../../hooks/use-member-actions';
 import { useProfile } from '../../hooks/use-profile';
 import { LeaveSheet } from './LeaveSheet';
 import { MoveMemberSheet } from './MoveMemberSheet';
@@ -49,26 +48,13 @@ function AccessActionSheet({
   onDone,
   onClose,
 }: AccessActionSheetProps): JSX.Element {
-  const { t } = useTranslation('people');
-  const { showToast } = useToast();
-  const requests = useAccessActions(member.id);
-  const { name } = member;
-
-  async function confirmAction(): Promise<void> {
-    await requests[action]();
-    onDone();
-    showToast(t(`confirm.${action}.done`, { name }));
-  }
-
+  const { changeAccess, ...confirmation } = useAccessChange(member, action);
   return (
     <ConfirmSheet
+      {...confirmation}
       isVisible
-      isDestructive={action === 'deactivate' || action === 'removeAdmin'}
       icon={ACTION_ICONS[action]}
-      title={t(`confirm.${action}.title`, { name })}
-      message={t(`confirm.${action}.message`)}
-      confirmLabel={t(`confirm.${action}.action`)}
-      onConfirm={confirmAction}
+      onConfirm={() => changeAccess().then(onDone)}
       onClose={onClose}
     />
   );

@@ -1,21 +1,14 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { useState, type JSX } from 'react';
+import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { doHoursNeedConsent } from '../../../domain/admin/settings-effects';
 import type { User } from '../../../domain/schemas/user';
-import { getTeamHours } from '../../../domain/time/work-schedule';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryState } from '../../components/feedback/QueryState';
-import { useToast } from '../../hooks/use-toast';
+import { useMemberMove } from '../../hooks/use-member-actions';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { Typography } from '../../components/text/Typography';
-import { useFormatters } from '../../hooks/use-formatters';
-import { useProfile } from '../../hooks/use-profile';
-import {
-  useGetTeamsQuery,
-  useMoveEmployeeMutation,
-} from '../../redux/endpoints/people-endpoints';
+import { useGetTeamsQuery } from '../../redux/endpoints/people-endpoints';
 import { SIZES } from '../../themes/tokens';
 import { TeamField } from '../people/TeamField';
 
@@ -31,19 +24,9 @@ export function MoveMemberSheet({
   onClose,
 }: MoveMemberSheetProps): JSX.Element {
   const { t } = useTranslation('people');
-  const { settings } = useProfile();
-  const { formatWorkHours } = useFormatters();
-  const { showToast } = useToast();
   const teamsQuery = useGetTeamsQuery();
-  const [moveEmployee] = useMoveEmployeeMutation();
-  const [teamId, setTeamId] = useState(member.teamId);
-  const hours = getTeamHours(settings, teamId);
-
-  async function confirmMove(): Promise<void> {
-    await moveEmployee({ userId: member.id, teamId }).unwrap();
-    onDone();
-    showToast(t('move.done'));
-  }
+  const { teamId, setTeamId, hoursNote, consentWarning, moveMember } =
+    useMemberMove(member);
 
   return (
     <ConfirmSheet
@@ -52,7 +35,7 @@ export function MoveMemberSheet({
       title={t('actions.move')}
       message={t('move.message', { name: member.name })}
       confirmLabel={t('move.action')}
-      onConfirm={confirmMove}
+      onConfirm={() => moveMember().then(onDone)}
       onClose={onClose}
     >
       <QueryState query={teamsQuery} skeletonHeights={[SIZES.control]}>
@@ -66,14 +49,10 @@ export function MoveMemberSheet({
         )}
       </QueryState>
       <Typography variant="secondary" color="textSecondary">
-        {t('move.hours', { hours: formatWorkHours(hours) })}
+        {hoursNote}
       </Typography>
-      {doHoursNeedConsent(settings, member.teamId, hours) && (
-        <Notice
-          tone="warning"
-          icon={ShieldAlert}
-          message={t('move.needsConsent', { name: member.name })}
-        />
+      {consentWarning !== null && (
+        <Notice tone="warning" icon={ShieldAlert} message={consentWarning} />
       )}
     </ConfirmSheet>
   );

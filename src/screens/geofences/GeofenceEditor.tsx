@@ -1,25 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type JSX } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import {
-  geofenceFormSchema,
-  toGeofenceFormValues,
-} from '../../../domain/admin/form-schemas';
-import {
-  formatCoordinate,
-  parseCoordinate,
-} from '../../../domain/admin/typed-coordinate';
 import type { Geofence } from '../../../domain/schemas/geofence';
 import { BackButton } from '../../components/buttons/BackButton';
 import { IconButton } from '../../components/buttons/IconButton';
 import { PillButton } from '../../components/buttons/PillButton';
 import { InlineError } from '../../components/feedback/InlineError';
-import { useToast } from '../../hooks/use-toast';
-import { useFormSubmit } from '../../hooks/use-form-submit';
+import { useGeofenceForm } from '../../hooks/use-geofence-form';
 import { useUnsavedChangesGuard } from '../../components/forms/use-unsaved-changes-guard';
 import { Screen } from '../../components/layout/Screen';
 import { Column } from '../../components/layout/Stack';
@@ -30,10 +19,6 @@ import {
   COMPACT_FONT_SCALE,
   Typography,
 } from '../../components/text/Typography';
-import {
-  useDeleteGeofenceMutation,
-  useSaveGeofenceMutation,
-} from '../../redux/endpoints/geofence-endpoints';
 import { RADII, SIZES, SPACING } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
 import { GeofenceFields } from './GeofenceFields';
@@ -49,33 +34,18 @@ export function GeofenceEditor({ geofence }: GeofenceEditorProps): JSX.Element {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const paddingBottom = useBottomInset();
-  const { showToast } = useToast();
-  const [saveGeofence, { isSuccess: isSaved }] = useSaveGeofenceMutation();
-  const [deleteGeofence, { isSuccess: isDeleted }] =
-    useDeleteGeofenceMutation();
   const [isDeleting, setIsDeleting] = useState(false);
-
-  const form = useForm({
-    resolver: zodResolver(geofenceFormSchema),
-    defaultValues: toGeofenceFormValues(geofence),
-  });
-  const [centerText, radiusM] = useWatch({
-    control: form.control,
-    name: ['center', 'radiusM'],
-  });
-  const { submit, isSubmitting, formError } = useFormSubmit(
+  const {
     form,
-    async values => {
-      await saveGeofence({
-        ...values,
-        geofenceId: geofence?.id ?? null,
-      }).unwrap();
-      showToast(t('editor.saved'));
-    },
-  );
+    submission,
+    center,
+    radiusM,
+    isFinished,
+    setCenter,
+    deleteGeofence,
+  } = useGeofenceForm(geofence);
 
   // The screen leaves in an effect, after the render that has released the guard.
-  const isFinished = isSaved || isDeleted;
   const discardSheet = useUnsavedChangesGuard(
     form.formState.isDirty && !isFinished,
   );
@@ -85,22 +55,12 @@ export function GeofenceEditor({ geofence }: GeofenceEditorProps): JSX.Element {
     }
   }, [isFinished, navigation]);
 
-  async function confirmDelete(geofenceId: string): Promise<void> {
-    await deleteGeofence({ geofenceId }).unwrap();
-    showToast(t('editor.deleted'));
-  }
-
   return (
     <Screen isFullBleed>
       <GeofenceMap
-        center={parseCoordinate(centerText)}
+        center={center}
         radiusM={radiusM}
-        onCenterChange={center =>
-          form.setValue('center', formatCoordinate(center), {
-            shouldDirty: true,
-            shouldValidate: true,
-          })
-        }
+        onCenterChange={setCenter}
       />
       <MapHeader>
         <BackButton variant="map" />
@@ -134,11 +94,11 @@ export function GeofenceEditor({ geofence }: GeofenceEditorProps): JSX.Element {
           <GeofenceFields control={form.control} />
         </ScrollView>
         <Column gap="sm" style={styles.gutters}>
-          <InlineError error={formError} />
+          <InlineError error={submission.formError} />
           <PillButton
             label={t('editor.save')}
-            isLoading={isSubmitting}
-            onPress={submit}
+            isLoading={submission.isSubmitting}
+            onPress={submission.submit}
           />
         </Column>
       </View>
@@ -150,7 +110,7 @@ export function GeofenceEditor({ geofence }: GeofenceEditorProps): JSX.Element {
           title={t('editor.deleteTitle', { name: geofence.name })}
           message={t('editor.deleteMessage')}
           confirmLabel={t('common:delete')}
-          onConfirm={() => confirmDelete(geofence.id)}
+          onConfirm={() => deleteGeofence(geofence.id)}
           onClose={() => setIsDeleting(false)}
         />
       )}

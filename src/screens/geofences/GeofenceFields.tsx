@@ -2,7 +2,11 @@ import type { JSX } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { GeofenceFormValues } from '../../../domain/admin/form-schemas';
+import {
+  GEOFENCE_SWITCHES,
+  type GeofenceFormValues,
+} from '../../../domain/admin/form-schemas';
+import { GEOFENCE_RADIUS_STEP_M } from '../../../domain/admin/slider-steps';
 import { GEOFENCE_RADIUS_RANGE } from '../../../domain/limits';
 import type { EditableGeofence } from '../../../domain/schemas/geofence';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -11,9 +15,7 @@ import { SwitchRow } from '../../components/inputs/SwitchRow';
 import { Column, Row } from '../../components/layout/Stack';
 import { Divider } from '../../components/lists/Divider';
 import { useFormatters } from '../../hooks/use-formatters';
-import { GEOFENCE_SWITCHES } from './geofence-switches';
-
-const RADIUS_STEP_M = 10;
+import { SWITCH_ICONS } from './switch-icons';
 
 interface GeofenceFieldsProps {
   control: Control<GeofenceFormValues, unknown, EditableGeofence>;
@@ -55,7 +57,7 @@ export function GeofenceFields({ control }: GeofenceFieldsProps): JSX.Element {
             hasRangeLabels
             label={t('editor.radius')}
             range={GEOFENCE_RADIUS_RANGE}
-            step={RADIUS_STEP_M}
+            step={GEOFENCE_RADIUS_STEP_M}
             formatValue={value => t('metres', { value: formatNumber(value) })}
             value={field.value}
             onChange={field.onChange}
@@ -63,7 +65,7 @@ export function GeofenceFields({ control }: GeofenceFieldsProps): JSX.Element {
         )}
       />
       <View>
-        {GEOFENCE_SWITCHES.map(({ name, icon }) => (
+        {GEOFENCE_SWITCHES.map(name => (
           <Controller
             key={name}
             control={control}
@@ -72,7 +74,7 @@ export function GeofenceFields({ control }: GeofenceFieldsProps): JSX.Element {
               <>
                 <Divider />
                 <SwitchRow
-                  icon={icon}
+                  icon={SWITCH_ICONS[name]}
                   title={t(`editor.${name}.title`)}
                   subtitle={t(`editor.${name}.subtitle`)}
                   value={field.value}

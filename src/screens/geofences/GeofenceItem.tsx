@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { GEOFENCE_SWITCHES } from '../../../domain/admin/form-schemas';
 import type { Geofence } from '../../../domain/schemas/geofence';
 import { Badge } from '../../components/badges/Badge';
 import { IconCircle } from '../../components/badges/IconCircle';
@@ -12,7 +13,7 @@ import { TextBlock } from '../../components/text/TextBlock';
 import { useFormatters } from '../../hooks/use-formatters';
 import { SPACING } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
-import { GEOFENCE_SWITCHES } from './geofence-switches';
+import { SWITCH_ICONS } from './switch-icons';
 
 interface GeofenceItemProps {
   geofence: Geofence;
@@ -26,9 +27,7 @@ export function GeofenceItem({
   const { t } = useTranslation('geofences');
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
-  const enabledSwitches = GEOFENCE_SWITCHES.filter(
-    ({ name }) => geofence[name],
-  );
+  const enabledSwitches = GEOFENCE_SWITCHES.filter(name => geofence[name]);
 
   return (
     <Touchable onPress={onPress} style={styles.item}>
@@ -43,10 +42,10 @@ export function GeofenceItem({
         <ChevronRight size={18} color={colors.textSecondary} />
       </Row>
       <Row isWrapping gap="xs">
-        {enabledSwitches.map(({ name, icon }) => (
+        {enabledSwitches.map(name => (
           <Badge
             key={name}
-            icon={icon}
+            icon={SWITCH_ICONS[name]}
             tone={name === 'autoClockIn' ? 'accent' : 'neutral'}
             label={t(`badges.${name}`)}
           />

@@ -5,8 +5,8 @@ import { shallowEqual } from 'react-redux';
 import { getDistanceM } from '../../../domain/geo/coordinate';
 import type { Cluster } from '../../../domain/live/clusters';
 import type { Geofence } from '../../../domain/schemas/geofence';
-import { MOTION_APPEARANCES } from '../../components/badges/motion-status';
 import { Typography } from '../../components/text/Typography';
+import { LIVE_STATE_TONES } from '../../themes/status-tones';
 import { RADII, SIZES } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
 import { LabelledMarker } from './LabelledMarker';
@@ -38,7 +38,7 @@ export const ClusterMarker = memo(function ClusterMarker({
   const { t } = useTranslation('liveMap');
   const { colors, tones } = useTheme();
   const { people, state } = cluster;
-  const { fill } = tones[MOTION_APPEARANCES[state].tone];
+  const { fill } = tones[LIVE_STATE_TONES[state]];
   const site = geofences.find(geofence =>
     people.every(
       ({ position }) => getDistanceM(position, geofence) <= geofence.radiusM,

@@ -1,5 +1,6 @@
 import { memo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getFirstName } from '../../../domain/first-name';
 import type { LocatedPerson } from '../../../domain/live/live-person';
 import { Avatar } from '../../components/badges/Avatar';
 import { LabelledMarker } from './LabelledMarker';
@@ -18,7 +19,7 @@ export const PersonMarker = memo(function PersonMarker({
   return (
     <LabelledMarker
       coordinate={position}
-      label={user.name.split(' ')[0]}
+      label={getFirstName(user.name)}
       appearanceKey={`${user.name}:${state}`}
       zIndex={state === 'off' ? 1 : 2}
       accessibilityLabel={t('marker', {

@@ -8,20 +8,16 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ConsentRecord } from '../../../domain/admin/consent-records';
 import { Badge } from '../../components/badges/Badge';
-import type { Tone } from '../../themes/tokens';
+import { CONSENT_STATUS_TONES } from '../../themes/status-tones';
 
 type RecordStatus = ConsentRecord['status'];
 
-export const CONSENT_APPEARANCES: Record<
-  RecordStatus,
-  { icon: LucideIcon; tone: Tone }
-> = {
-  given: { icon: ShieldCheck, tone: 'accent' },
-  outdated: { icon: ShieldAlert, tone: 'warning' },
-  // Saying no is allowed, so neither of these looks like a fault.
-  withdrawn: { icon: ShieldOff, tone: 'neutral' },
-  missing: { icon: Shield, tone: 'neutral' },
-  replaced: { icon: History, tone: 'neutral' },
+export const CONSENT_ICONS: Record<RecordStatus, LucideIcon> = {
+  given: ShieldCheck,
+  outdated: ShieldAlert,
+  withdrawn: ShieldOff,
+  missing: Shield,
+  replaced: History,
 };
 
 export function ConsentBadge({
@@ -32,7 +28,8 @@ export function ConsentBadge({
   const { t } = useTranslation('people');
   return (
     <Badge
-      {...CONSENT_APPEARANCES[status]}
+      icon={CONSENT_ICONS[status]}
+      tone={CONSENT_STATUS_TONES[status]}
       label={t(`consent.status.${status}`)}
     />
   );

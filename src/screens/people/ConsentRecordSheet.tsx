@@ -6,7 +6,8 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { ModalSheet } from '../../components/sheets/ModalSheet';
 import { useFormatters } from '../../hooks/use-formatters';
-import { CONSENT_APPEARANCES, ConsentBadge } from './ConsentBadge';
+import { CONSENT_STATUS_TONES } from '../../themes/status-tones';
+import { CONSENT_ICONS, ConsentBadge } from './ConsentBadge';
 
 const NUMERIC_TERMS = [
   'intervalSec',
@@ -30,7 +31,8 @@ export function ConsentRecordSheet({
   return (
     <ModalSheet
       isVisible
-      {...CONSENT_APPEARANCES[status]}
+      icon={CONSENT_ICONS[status]}
+      tone={CONSENT_STATUS_TONES[status]}
       title={t('consent.title', { version })}
       subtitle={user.name}
       onClose={onClose}

@@ -25,8 +25,8 @@ import { ListRow } from '../../components/lists/ListRow';
 import { ModalSheet } from '../../components/sheets/ModalSheet';
 import { Typography } from '../../components/text/Typography';
 import { useFormatters } from '../../hooks/use-formatters';
+import { useInviteShareText } from '../../hooks/use-invite-actions';
 import { useNow } from '../../hooks/use-now';
-import { useProfile } from '../../hooks/use-profile';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useGetTeamsQuery } from '../../redux/endpoints/people-endpoints';
 
@@ -40,21 +40,16 @@ const APPEARANCES = {
 function ShareButtons({ invite }: { invite: Invite }): JSX.Element {
   const { t } = useTranslation('people');
   const { clipboardWriter, fileSharer } = useRuntime().device;
-  const { organisation } = useProfile();
-  const { formatDateOf } = useFormatters();
+  const shareText = useInviteShareText(invite);
   const [isCopied, setIsCopied] = useState(false);
   const [error, setError] = useState<unknown>(null);
-  const code = formatInviteCode(invite.code);
-
   const sharing = useAsyncAction(() => {
-    const date = formatDateOf(invite.expiresAt, 'withYear');
-    return fileSharer.shareText(
-      t('invite.shareText', { organisation: organisation.name, code, date }),
-    );
+    setError(null);
+    return fileSharer.shareText(shareText);
   }, setError);
 
   function copyCode(): void {
-    clipboardWriter.setText(code);
+    clipboardWriter.setText(formatInviteCode(invite.code));
     setIsCopied(true);
   }
 

@@ -1,24 +1,16 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { JSX } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useEffect, type JSX } from 'react';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { requestSchemas } from '../../../domain/api/requests';
 import { LIMITS } from '../../../domain/limits';
 import { EMAIL_FIELD } from '../../components/forms/field-presets';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { useFormSubmit } from '../../hooks/use-form-submit';
 import { FormSheet } from '../../components/sheets/FormSheet';
-import { useLanguage } from '../../hooks/use-language';
-import {
-  useCreateInviteMutation,
-  useGetTeamsQuery,
-} from '../../redux/endpoints/people-endpoints';
+import { useInviteForm } from '../../hooks/use-invite-actions';
+import { useGetTeamsQuery } from '../../redux/endpoints/people-endpoints';
 import { InviteCodeSheet } from './InviteCodeSheet';
 import { TeamField } from './TeamField';
-
-const inviteFormSchema = requestSchemas.createInvite.omit({ language: true });
 
 interface NewInviteSheetProps {
   onClose: () => void;
@@ -26,17 +18,14 @@ interface NewInviteSheetProps {
 
 export function NewInviteSheet({ onClose }: NewInviteSheetProps): JSX.Element {
   const { t } = useTranslation('people');
-  const language = useLanguage();
   const teams = useGetTeamsQuery().currentData ?? [];
-  const [createInvite, { data: sentInvite }] = useCreateInviteMutation();
-  const form = useForm({
-    resolver: zodResolver(inviteFormSchema),
-    defaultValues: { email: '', teamId: null },
-  });
-  const submission = useFormSubmit(form, async values => {
-    await createInvite({ ...values, language }).unwrap();
-    Keyboard.dismiss();
-  });
+  const { form, submission, sentInvite } = useInviteForm();
+
+  useEffect(() => {
+    if (sentInvite !== undefined) {
+      Keyboard.dismiss();
+    }
+  }, [sentInvite]);
 
   return (
     <FormSheet

@@ -2,17 +2,14 @@ import Ban from 'lucide-react-native/icons/ban';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SentInvite } from '../../../domain/api/responses';
 import type { Invite } from '../../../domain/schemas/invite';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { PillButton } from '../../components/buttons/PillButton';
 import { InlineError } from '../../components/feedback/InlineError';
-import { useToast } from '../../hooks/use-toast';
+import { useAsyncAction } from '../../hooks/use-async-action';
+import { useInviteActions } from '../../hooks/use-invite-actions';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { useLanguage } from '../../hooks/use-language';
-import {
-  useResendInviteMutation,
-  useRevokeInviteMutation,
-} from '../../redux/endpoints/people-endpoints';
 import { InviteCodeSheet } from './InviteCodeSheet';
 
 interface OpenInviteSheetProps {
@@ -26,33 +23,29 @@ export function OpenInviteSheet({
   onClose,
 }: OpenInviteSheetProps): JSX.Element {
   const { t } = useTranslation('people');
-  const language = useLanguage();
-  const { showToast } = useToast();
-  const [resendInvite, resending] = useResendInviteMutation();
-  const [revokeInvite] = useRevokeInviteMutation();
+  const { resendInvite, revokeInvite } = useInviteActions(invite.code);
+  const [resentInvite, setResentInvite] = useState<SentInvite | null>(null);
+  const [error, setError] = useState<unknown>(null);
   const [isRevoking, setIsRevoking] = useState(false);
-  const { code, email } = invite;
-
-  async function confirmRevoke(): Promise<void> {
-    await revokeInvite({ code }).unwrap();
-    onClose();
-    showToast(t('invite.revoked'));
-  }
+  const resending = useAsyncAction(async () => {
+    setError(null);
+    setResentInvite(await resendInvite());
+  }, setError);
 
   return (
     <InviteCodeSheet
-      {...(resending.data ?? { invite, isMailSent: null })}
+      {...(resentInvite ?? { invite, isMailSent: null })}
       onClose={onClose}
     >
-      <InlineError error={resending.error} />
+      <InlineError error={error} />
       <ButtonRow>
         <PillButton
           isCompact
           variant="secondary"
           icon={RotateCw}
           label={t('invite.resend')}
-          isLoading={resending.isLoading}
-          onPress={() => void resendInvite({ code, language })}
+          isLoading={resending.isPending}
+          onPress={resending.run}
         />
         <PillButton
           isCompact
@@ -67,9 +60,9 @@ export function OpenInviteSheet({
         isVisible={isRevoking}
         icon={Ban}
         title={t('invite.revokeTitle')}
-        message={t('invite.revokeMessage', { email })}
+        message={t('invite.revokeMessage', { email: invite.email })}
         confirmLabel={t('invite.revoke')}
-        onConfirm={confirmRevoke}
+        onConfirm={() => revokeInvite().then(onClose)}
         onClose={() => setIsRevoking(false)}
       />
     </InviteCodeSheet>

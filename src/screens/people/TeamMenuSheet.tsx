@@ -7,14 +7,13 @@ import { useTranslation } from 'react-i18next';
 import type { Team } from '../../../domain/schemas/organisation';
 import { getTeamHours } from '../../../domain/time/work-schedule';
 import { InlineError } from '../../components/feedback/InlineError';
-import { useToast } from '../../hooks/use-toast';
+import { useDeleteTeam } from '../../hooks/use-team-forms';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { ModalSheet } from '../../components/sheets/ModalSheet';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useProfile } from '../../hooks/use-profile';
-import { useDeleteTeamMutation } from '../../redux/endpoints/people-endpoints';
 import { TeamHoursSheet } from './TeamHoursSheet';
 import { TeamNameSheet } from './TeamNameSheet';
 
@@ -33,18 +32,11 @@ export function TeamMenuSheet({
   const { t } = useTranslation(['people', 'common']);
   const { settings } = useProfile();
   const { formatWorkHours } = useFormatters();
-  const { showToast } = useToast();
-  const [deleteTeam] = useDeleteTeamMutation();
+  const deleteTeam = useDeleteTeam(team.id);
   const [action, setAction] = useState<'rename' | 'hours' | 'delete' | null>(
     null,
   );
   const closeAction = () => setAction(null);
-
-  async function confirmDelete(): Promise<void> {
-    await deleteTeam({ teamId: team.id }).unwrap();
-    onClose();
-    showToast(t('team.deleted'));
-  }
 
   return (
     <ModalSheet
@@ -94,7 +86,7 @@ export function TeamMenuSheet({
         title={t('team.deleteTitle', { name: team.name })}
         message={t('team.deleteMessage')}
         confirmLabel={t('common:delete')}
-        onConfirm={confirmDelete}
+        onConfirm={() => deleteTeam().then(onClose)}
         onClose={closeAction}
       />
     </ModalSheet>

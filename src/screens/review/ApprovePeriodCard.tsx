@@ -23,7 +23,7 @@ export function ApprovePeriodCard(): JSX.Element {
   const today = useToday();
   const [range, setRange] = useState(getPresetRange('lastWeek', today));
   const [isConfirming, setIsConfirming] = useState(false);
-  const { openItemCount, approvePeriod } = usePeriodApproval(range);
+  const { isLocked, openItemCount, approvePeriod } = usePeriodApproval(range);
 
   return (
     <Card>
@@ -39,6 +39,9 @@ export function ApprovePeriodCard(): JSX.Element {
         presets={FINISHED_PRESETS}
         onChange={setRange}
       />
+      {isLocked && (
+        <Notice icon={Lock} message={t('periods.alreadyApproved')} />
+      )}
       {openItemCount > 0 && (
         <Notice
           icon={Flag}
@@ -49,6 +52,7 @@ export function ApprovePeriodCard(): JSX.Element {
       <PillButton
         icon={Lock}
         label={t('periods.approveThis')}
+        isDisabled={isLocked}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet

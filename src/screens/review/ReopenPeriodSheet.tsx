@@ -1,12 +1,12 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import { useState, type JSX } from 'react';
+import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LIMITS } from '../../../domain/limits';
 import type { ApprovedPeriod } from '../../../domain/schemas/organisation';
-import { TextField } from '../../components/inputs/TextField';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { FormSheet } from '../../components/sheets/FormSheet';
+import { Typography } from '../../components/text/Typography';
 import { useFormatters } from '../../hooks/use-formatters';
-import { useReopenPeriod } from '../../hooks/use-period-actions';
+import { useReopenPeriodForm } from '../../hooks/use-period-actions';
 
 interface ReopenPeriodSheetProps {
   period: ApprovedPeriod;
@@ -19,26 +19,26 @@ export function ReopenPeriodSheet({
 }: ReopenPeriodSheetProps): JSX.Element {
   const { t } = useTranslation(['review', 'attendance']);
   const { formatDateRange } = useFormatters();
-  const reopenPeriod = useReopenPeriod(period.id);
-  const [reason, setReason] = useState('');
+  const { form, submission } = useReopenPeriodForm(period.id, onClose);
 
   return (
-    <ConfirmSheet
-      isVisible
+    <FormSheet
       icon={LockOpen}
       title={t('periods.reopenTitle', { range: formatDateRange(period) })}
-      message={t('periods.reopenMessage')}
-      confirmLabel={t('periods.reopen')}
-      onConfirm={() => reopenPeriod(reason)}
+      submitLabel={t('periods.reopen')}
+      submission={submission}
+      hasChanges={form.formState.isDirty}
       onClose={onClose}
     >
-      <TextField
+      <Typography color="textSecondary">
+        {t('periods.reopenMessage')}
+      </Typography>
+      <FormTextField
         multiline
+        control={form.control}
+        name="reason"
         label={t('attendance:correction.reason')}
-        maxLength={LIMITS.noteLength}
-        value={reason}
-        onChangeText={setReason}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

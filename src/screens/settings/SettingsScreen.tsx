@@ -29,20 +29,12 @@ export function SettingsScreen({
   onDirtyChange,
 }: SettingsScreenProps): JSX.Element {
   const { t } = useTranslation(['settings', 'common']);
-  const {
-    form,
-    warnings,
-    submission,
-    unconfirmedSettings,
-    saveSettings,
-    closeConfirmation,
-    undoChanges,
-  } = useSettingsForm();
-  const { isDirty, errors } = form.formState;
+  const { form, warnings, submission, error, confirmation, undoChanges } =
+    useSettingsForm();
+  const { isDirty } = form.formState;
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
-  const error = submission.formError ?? errors.workDays?.message;
-  const sectionProps = { form, warnings: isDirty ? warnings : [] };
+  const sectionProps = { form, warnings };
   const header = (
     <>
       <TitleHeader
@@ -67,7 +59,6 @@ export function SettingsScreen({
           </Row>
         }
       />
-      {/* The field at fault may be scrolled out of view. */}
       {error !== undefined && (
         <View style={styles.error}>
           <InlineError error={error} />
@@ -83,20 +74,13 @@ export function SettingsScreen({
       <RetentionSection {...sectionProps} />
       <MileageSection form={form} />
       <OrganisationSection />
-      {unconfirmedSettings !== null && (
+      {confirmation !== null && (
         <ConfirmSheet
+          {...confirmation}
           isVisible
-          isDestructive={warnings.some(({ kind }) => kind === 'deletion')}
           icon={ShieldAlert}
           title={t('effects.confirmTitle')}
-          message={t(
-            warnings.some(({ kind }) => kind === 'reconsent')
-              ? 'effects.confirmReconsentMessage'
-              : 'effects.confirmMessage',
-          )}
           confirmLabel={t('common:save')}
-          onConfirm={() => saveSettings(unconfirmedSettings)}
-          onClose={closeConfirmation}
         >
           <WarningNotices warnings={warnings} />
         </ConfirmSheet>

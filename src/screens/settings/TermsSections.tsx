@@ -3,6 +3,10 @@ import type { JSX } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getBatteryUse } from '../../../domain/admin/settings-effects';
+import {
+  SETTING_SLIDER_STEPS,
+  type SliderSetting,
+} from '../../../domain/admin/slider-steps';
 import { SETTING_RANGES } from '../../../domain/limits';
 import type { WorkHours } from '../../../domain/schemas/settings';
 import { Card } from '../../components/cards/Card';
@@ -18,16 +22,9 @@ import { useTheme } from '../../themes/use-theme';
 import type { SettingsForm } from '../../hooks/use-settings-form';
 import { WarningNotices } from './WarningNotices';
 
-const SLIDER_STEPS = {
-  intervalSec: 10,
-  distanceFilterM: 5,
-  stationaryMin: 1,
-  retentionDays: 1,
-};
-
 interface SettingSliderProps {
   form: SettingsForm;
-  name: keyof typeof SLIDER_STEPS;
+  name: SliderSetting;
   /** Adjusts a value from the slider before the form gets it. */
   snapValue?: (value: number) => number;
 }
@@ -44,7 +41,7 @@ function SettingSlider({
     <SliderRow
       label={t(`fields.${name}`)}
       range={SETTING_RANGES[name]}
-      step={SLIDER_STEPS[name]}
+      step={SETTING_SLIDER_STEPS[name]}
       formatValue={value => t(`values.${name}`, { value })}
       note={
         fieldState.isDirty ? t('previous', { value: savedValue }) : undefined

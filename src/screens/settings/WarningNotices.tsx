@@ -5,10 +5,7 @@ import type { WidenedTerm } from '../../../domain/consent/widened-terms';
 import { Notice } from '../../components/feedback/Notice';
 import type { SettingsWarning } from '../../hooks/use-settings-warnings';
 
-const APPEARANCES = {
-  reconsent: { icon: ShieldAlert, tone: 'warning' },
-  deletion: { icon: Trash, tone: 'danger' },
-} as const;
+const ICONS = { reconsent: ShieldAlert, deletion: Trash };
 
 interface WarningNoticesProps {
   warnings: readonly SettingsWarning[];
@@ -24,8 +21,8 @@ export function WarningNotices({
     <>
       {warnings
         .filter(({ term }) => terms === undefined || terms.includes(term))
-        .map(({ term, kind, message }) => (
-          <Notice key={term} {...APPEARANCES[kind]} message={message} />
+        .map(({ term, kind, tone, message }) => (
+          <Notice key={term} icon={ICONS[kind]} tone={tone} message={message} />
         ))}
     </>
   );
