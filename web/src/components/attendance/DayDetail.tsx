@@ -79,7 +79,7 @@ export function DayDetail({
 function DayFigures({ day }: DayProps): JSX.Element {
   const { t } = useTranslation('attendance');
   const { formatDuration } = useFormatters();
-  const { listFigures, describeTimes } = useAttendanceText();
+  const { listFigures, describeSource } = useAttendanceText();
 
   return (
     <Stack gap="sm" p="md" bdrs="lg" bg="var(--color-surface)">
@@ -98,7 +98,7 @@ function DayFigures({ day }: DayProps): JSX.Element {
         ))}
       </SimpleGrid>
       <Text size="xs" c="dimmed">
-        {day.source === null ? describeTimes(day) : t(`source.${day.source}`)}
+        {describeSource(day)}
       </Text>
     </Stack>
   );

@@ -3,6 +3,7 @@ import { Flag } from 'lucide-react';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayFlag } from '../../../../domain/schemas/attendance';
+import { getFlagTone } from '../../../../src/themes/status-tones';
 import { Notice } from '../feedback/Notice';
 
 interface DayFlagsProps {
@@ -18,11 +19,7 @@ export function DayFlags({
   return (
     <Stack gap="xs">
       {flags.map(flag => (
-        <Notice
-          key={flag}
-          icon={Flag}
-          tone={isReviewed ? 'neutral' : 'warning'}
-        >
+        <Notice key={flag} icon={Flag} tone={getFlagTone(isReviewed)}>
           {t(`flags.${flag}`)}
         </Notice>
       ))}

@@ -3,9 +3,7 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DailyAttendance } from '../../../../domain/attendance/daily-attendance';
 import { useCorrectionForm } from '../../../../src/hooks/use-correction-form';
-import { useFormSubmit } from '../../../../src/hooks/use-form-submit';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
-import { useToast } from '../../../../src/hooks/use-toast';
 import { FormDialog } from '../dialogs/FormDialog';
 import { useInputProps } from '../forms/use-input-props';
 
@@ -20,13 +18,7 @@ export function EditDayDialog({
 }: EditDayDialogProps): JSX.Element {
   const { t } = useTranslation('attendance');
   const { formatDate, distanceUnit } = useFormatters();
-  const { showToast } = useToast();
-  const { form, saveCorrection } = useCorrectionForm(day);
-  const submission = useFormSubmit(form, async request => {
-    await saveCorrection(request);
-    showToast(t('correction.saved'));
-    onClose();
-  });
+  const { form, submission } = useCorrectionForm(day, onClose);
 
   return (
     <FormDialog

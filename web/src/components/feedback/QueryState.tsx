@@ -3,8 +3,8 @@ import { CloudOff, Lock, TriangleAlert } from 'lucide-react';
 import type { JSX, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Query } from '../../../../src/hooks/combine-queries';
+import { getQueryView } from '../../../../src/hooks/query-view';
 import { useErrorText } from '../../../../src/hooks/use-error-text';
-import { getFailureKind } from '../../../../src/services/firebase/connection-reason';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 
@@ -24,47 +24,51 @@ const ROW_HEIGHTS = [40, 52, 52, 52, 52, 52];
 
 /** Shows `children` once there is data, and otherwise why there is none. */
 export function QueryState<Data>({
-  query: { currentData, error, isFetching, refetch },
+  query,
   skeletonHeights = ROW_HEIGHTS,
   children,
 }: QueryStateProps<Data>): JSX.Element {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
-  const kind = error === undefined || isFetching ? null : getFailureKind(error);
+  const view = getQueryView(query);
   const retryButton = (
-    <Button variant="default" onClick={() => refetch()}>
+    <Button variant="default" onClick={() => query.refetch()}>
       {t('retry')}
     </Button>
   );
 
-  if (kind === 'forbidden' || (kind !== null && currentData === undefined)) {
-    return (
-      <EmptyState
-        {...FAILURE_APPEARANCES[kind]}
-        title={t(`failure.${kind}`)}
-        message={getErrorText(error)}
-      >
-        {kind !== 'forbidden' && retryButton}
-      </EmptyState>
-    );
+  switch (view.type) {
+    case 'loading':
+      return (
+        <Stack role="progressbar" aria-label={t('loading')} gap="xs">
+          {skeletonHeights.map((height, index) => (
+            <Skeleton key={index} height={height} />
+          ))}
+        </Stack>
+      );
+    case 'failure':
+      return (
+        <EmptyState
+          {...FAILURE_APPEARANCES[view.kind]}
+          title={t(`failure.${view.kind}`)}
+          message={getErrorText(query.error)}
+        >
+          {view.canRetry && retryButton}
+        </EmptyState>
+      );
+    case 'data':
+      return (
+        <>
+          {view.refreshFailure !== null && (
+            <Notice
+              {...FAILURE_APPEARANCES[view.refreshFailure]}
+              action={retryButton}
+            >
+              {t('failure.outdated')}
+            </Notice>
+          )}
+          {children(view.data)}
+        </>
+      );
   }
-  if (currentData === undefined) {
-    return (
-      <Stack role="progressbar" aria-label={t('loading')} gap="xs">
-        {skeletonHeights.map((height, index) => (
-          <Skeleton key={index} height={height} />
-        ))}
-      </Stack>
-    );
-  }
-  return (
-    <>
-      {kind !== null && (
-        <Notice {...FAILURE_APPEARANCES[kind]} action={retryButton}>
-          {t('failure.outdated')}
-        </Notice>
-      )}
-      {children(currentData)}
-    </>
-  );
 }

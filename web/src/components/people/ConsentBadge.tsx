@@ -9,14 +9,15 @@ import {
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ConsentRecord } from '../../../../domain/admin/consent-records';
+import { CONSENT_STATUS_TONES } from '../../../../src/themes/status-tones';
 
-const APPEARANCES = {
-  given: { icon: ShieldCheck, tone: 'accent' },
-  outdated: { icon: ShieldAlert, tone: 'warning' },
-  withdrawn: { icon: ShieldOff, tone: 'neutral' },
-  missing: { icon: Shield, tone: 'neutral' },
-  replaced: { icon: History, tone: 'neutral' },
-} as const;
+const ICONS = {
+  given: ShieldCheck,
+  outdated: ShieldAlert,
+  withdrawn: ShieldOff,
+  missing: Shield,
+  replaced: History,
+};
 
 interface ConsentBadgeProps {
   status: ConsentRecord['status'];
@@ -29,9 +30,12 @@ export function ConsentBadge({
   label,
 }: ConsentBadgeProps): JSX.Element {
   const { t } = useTranslation('people');
-  const { icon: Icon, tone } = APPEARANCES[status];
+  const Icon = ICONS[status];
   return (
-    <Badge color={tone} leftSection={<Icon size={13} />}>
+    <Badge
+      color={CONSENT_STATUS_TONES[status]}
+      leftSection={<Icon size={13} />}
+    >
       {label ?? t(`consent.status.${status}`)}
     </Badge>
   );

@@ -1,13 +1,6 @@
 import { Minus, Navigation, Square } from 'lucide-react';
 import type { JSX } from 'react';
 import type { LiveState } from '../../../../domain/live/live-person';
-import type { Tone } from '../../../../src/themes/tokens';
-
-export const LIVE_STATE_TONES: Record<LiveState, Tone> = {
-  moving: 'accent',
-  stationary: 'warning',
-  off: 'neutral',
-};
 
 const ICONS = { moving: Navigation, stationary: Square, off: Minus };
 

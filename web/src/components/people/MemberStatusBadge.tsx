@@ -1,7 +1,8 @@
 import { Badge } from '@mantine/core';
 import type { JSX } from 'react';
 import type { LiveState } from '../../../../domain/live/live-person';
-import { LIVE_STATE_TONES, LiveStateIcon } from './LiveStateIcon';
+import { LIVE_STATE_TONES } from '../../../../src/themes/status-tones';
+import { LiveStateIcon } from './LiveStateIcon';
 
 interface MemberStatusBadgeProps {
   /** Undefined for a member who is not tracked. */

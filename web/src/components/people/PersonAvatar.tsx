@@ -2,7 +2,8 @@ import { Avatar } from '@mantine/core';
 import type { JSX } from 'react';
 import type { LiveState } from '../../../../domain/live/live-person';
 import { getInitials } from '../../../../domain/initials';
-import { LIVE_STATE_TONES, LiveStateIcon } from './LiveStateIcon';
+import { LIVE_STATE_TONES } from '../../../../src/themes/status-tones';
+import { LiveStateIcon } from './LiveStateIcon';
 import classes from './PersonAvatar.module.css';
 
 interface PersonAvatarProps {

@@ -10,10 +10,12 @@ import {
 } from '../../../../domain/admin/alert-groups';
 import type { GeofenceEvent } from '../../../../domain/schemas/geofence';
 import { matchesSearch } from '../../../../domain/text-search';
-import { addDays } from '../../../../domain/time/calendar-date';
-import { useAlertInbox } from '../../../../src/hooks/use-alerts';
+import {
+  useAlertDateFormatter,
+  useAlertInbox,
+} from '../../../../src/hooks/use-alerts';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
-import { useToday } from '../../../../src/hooks/use-now';
+import { ALERT_TYPE_TONES } from '../../../../src/themes/status-tones';
 import { getEmployeePath, PATHS } from '../../app/paths';
 import { EmptyState, NoMatches } from '../../components/feedback/EmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
@@ -37,11 +39,7 @@ function EventCell({
   const Icon = type === 'enter' ? LogIn : LogOut;
   return (
     <Group gap="xs" wrap="nowrap">
-      <ThemeIcon
-        variant="light"
-        color={type === 'enter' ? 'accent' : 'neutral'}
-        radius="xl"
-      >
+      <ThemeIcon variant="light" color={ALERT_TYPE_TONES[type]} radius="xl">
         <Icon size={14} />
       </ThemeIcon>
       <Text truncate title={geofenceName}>
@@ -53,12 +51,8 @@ function EventCell({
 
 function useColumns(unreadSince: number): Column<AlertRow>[] {
   const { t } = useTranslation(['web', 'alerts']);
-  const { formatDate, formatTime } = useFormatters();
-  const today = useToday();
-  const dayNames = {
-    [today]: t('alerts:today'),
-    [addDays(today, -1)]: t('alerts:yesterday'),
-  };
+  const { formatTime } = useFormatters();
+  const formatAlertDate = useAlertDateFormatter('short');
   return [
     {
       key: 'person',
@@ -81,8 +75,7 @@ function useColumns(unreadSince: number): Column<AlertRow>[] {
       getSortValue: ({ ts }) => ts,
       render: alert => (
         <Group gap="xs" wrap="nowrap">
-          {dayNames[alert.date] ?? formatDate(alert.date, 'short')},{' '}
-          {formatTime(alert.ts)}
+          {formatAlertDate(alert.date)}, {formatTime(alert.ts)}
           {isAlertUnread(alert, unreadSince) && (
             <Badge>{t('alerts:unread')}</Badge>
           )}

@@ -3,6 +3,8 @@ import { Eye, ShieldUser, UserX } from 'lucide-react';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useParams } from 'react-router';
+import { hasBeenEmployee } from '../../../../domain/admin/members';
+import { getFirstName } from '../../../../domain/first-name';
 import type { User } from '../../../../domain/schemas/user';
 import { useGetMembersQuery } from '../../../../src/redux/endpoints/people-endpoints';
 import { getEmployeePath, PATHS } from '../../app/paths';
@@ -17,7 +19,7 @@ import { MemberPage } from './MemberPage';
 function MemberRecords({ member }: { member: User }): JSX.Element {
   const { t } = useTranslation('people');
   const { view } = useParams();
-  if (member.role === 'admin' && member.membershipPeriods.length === 0) {
+  if (!hasBeenEmployee(member)) {
     return (
       <EmptyState
         icon={ShieldUser}
@@ -44,7 +46,7 @@ function MemberRecords({ member }: { member: User }): JSX.Element {
         <Group gap={6} ml="auto" pb={10} c="dimmed" wrap="nowrap">
           <Eye size={14} />
           <Text size="xs">
-            {t('detail.routeNotice', { name: member.name.split(' ')[0] })}
+            {t('detail.routeNotice', { name: getFirstName(member.name) })}
           </Text>
         </Group>
       </TabLinks>

@@ -2,6 +2,7 @@ import { ActionIcon, Box, Button, Group, Text, TextInput } from '@mantine/core';
 import { Plus, Trash } from 'lucide-react';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listLeaveNewestFirst } from '../../../../domain/admin/members';
 import type { LeavePeriod } from '../../../../domain/schemas/user';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
 import { useLeaveForm } from '../../../../src/hooks/use-time-off-forms';
@@ -57,9 +58,7 @@ export function LeaveDialog({
   const [removeLeave] = useRemoveLeaveMutation();
   const [isAdding, setIsAdding] = useState(false);
   const [leaveToRemove, setLeaveToRemove] = useState<LeavePeriod | null>(null);
-  const newestFirst = member.leavePeriods.toSorted((first, second) =>
-    second.startDate.localeCompare(first.startDate),
-  );
+  const newestFirst = listLeaveNewestFirst(member);
 
   if (isAdding) {
     return (

@@ -1,18 +1,13 @@
 import { strToU8, zipSync } from 'fflate';
 import { ShieldAlert } from 'lucide-react';
-import { useState, type JSX } from 'react';
+import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { doHoursNeedConsent } from '../../../../domain/admin/settings-effects';
 import type { User } from '../../../../domain/schemas/user';
-import { getTeamHours } from '../../../../domain/time/work-schedule';
 import {
-  useAccessActions,
+  useAccessChange,
+  useMemberMove,
   type AccessAction,
-} from '../../../../src/hooks/use-access-actions';
-import { useFormatters } from '../../../../src/hooks/use-formatters';
-import { useProfile } from '../../../../src/hooks/use-profile';
-import { useToast } from '../../../../src/hooks/use-toast';
-import { useMoveEmployeeMutation } from '../../../../src/redux/endpoints/people-endpoints';
+} from '../../../../src/hooks/use-member-actions';
 import { useExportPersonalDataMutation } from '../../../../src/redux/endpoints/privacy-endpoints';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { Notice } from '../../components/feedback/Notice';
@@ -25,23 +20,19 @@ export interface MemberDialogProps {
 }
 
 export function AccessDialog({
-  member: { id, name },
+  member,
   action,
   onClose,
 }: MemberDialogProps & { action: AccessAction }): JSX.Element {
-  const { t } = useTranslation('people');
-  const { showToast } = useToast();
-  const sendRequest = useAccessActions(id)[action];
+  const { confirmLabel, changeAccess, ...dialogProps } = useAccessChange(
+    member,
+    action,
+  );
   return (
     <ConfirmDialog
-      isDestructive={action === 'deactivate' || action === 'removeAdmin'}
-      title={t(`confirm.${action}.title`, { name })}
-      message={t(`confirm.${action}.message`)}
-      actionLabel={t(`confirm.${action}.action`)}
-      onConfirm={async () => {
-        await sendRequest();
-        showToast(t(`confirm.${action}.done`, { name }));
-      }}
+      {...dialogProps}
+      actionLabel={confirmLabel}
+      onConfirm={changeAccess}
       onClose={onClose}
     />
   );
@@ -52,35 +43,27 @@ export function MoveDialog({
   onClose,
 }: MemberDialogProps): JSX.Element {
   const { t } = useTranslation('people');
-  const [teamId, setTeamId] = useState(member.teamId);
-  const [moveEmployee] = useMoveEmployeeMutation();
-  const { showToast } = useToast();
-  const { formatWorkHours } = useFormatters();
-  const { settings } = useProfile();
-  const hours = getTeamHours(settings, teamId);
-  const { name } = member;
+  const { teamId, setTeamId, hoursNote, consentWarning, moveMember } =
+    useMemberMove(member);
   return (
     <ConfirmDialog
       title={t('actions.move')}
-      message={t('move.message', { name })}
+      message={t('move.message', { name: member.name })}
       actionLabel={t('move.action')}
-      onConfirm={async () => {
-        await moveEmployee({ userId: member.id, teamId }).unwrap();
-        showToast(t('move.done'));
-      }}
+      onConfirm={moveMember}
       onClose={onClose}
     >
       <TeamSelect
         data-autofocus
         label={t('team.label')}
-        description={t('move.hours', { hours: formatWorkHours(hours) })}
+        description={hoursNote}
         nullLabel={t('groups.noTeam')}
         value={teamId}
         onChange={setTeamId}
       />
-      {doHoursNeedConsent(settings, member.teamId, hours) && (
+      {consentWarning && (
         <Notice tone="warning" icon={ShieldAlert}>
-          {t('move.needsConsent', { name })}
+          {consentWarning}
         </Notice>
       )}
     </ConfirmDialog>

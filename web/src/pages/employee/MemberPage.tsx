@@ -2,14 +2,12 @@ import { Button, Group } from '@mantine/core';
 import { ChevronDown } from 'lucide-react';
 import type { JSX, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getConsentStatus } from '../../../../domain/consent/consent-status';
 import type { User } from '../../../../domain/schemas/user';
+import { useConsentSummary } from '../../../../src/hooks/use-consent-summary';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
 import { useLivePeople } from '../../../../src/hooks/use-live-people';
 import { useMemberDescription } from '../../../../src/hooks/use-member-description';
 import { useNow } from '../../../../src/hooks/use-now';
-import { useProfile } from '../../../../src/hooks/use-profile';
-import { useGetConsentsQuery } from '../../../../src/redux/endpoints/privacy-endpoints';
 import { Page } from '../../components/layout/Page';
 import { BatteryLevel } from '../../components/people/BatteryLevel';
 import { ConsentBadge } from '../../components/people/ConsentBadge';
@@ -17,23 +15,10 @@ import { MemberStatusBadge } from '../../components/people/MemberStatusBadge';
 import { PersonAvatar } from '../../components/people/PersonAvatar';
 import { MemberMenu } from './MemberMenu';
 
-function ConsentSummary({ member }: { member: User }): JSX.Element | null {
-  const { t } = useTranslation('people');
-  const { settings } = useProfile();
-  const { formatDateOf } = useFormatters();
-  const consents = useGetConsentsQuery(member.id).currentData;
-  if (consents === undefined) {
-    return null;
-  }
-  const [latest = null] = consents;
-  const status = getConsentStatus(latest, settings, member);
-  const date =
-    latest && formatDateOf(latest.withdrawnAt ?? latest.givenAt, 'withYear');
+function ConsentSummary({ member }: { member: User }): JSX.Element | undefined {
+  const summary = useConsentSummary(member);
   return (
-    <ConsentBadge
-      status={status}
-      label={t(`consent.summary.${status}`, { date })}
-    />
+    summary && <ConsentBadge status={summary.status} label={summary.label} />
   );
 }
 

@@ -1,26 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, Group } from '@mantine/core';
 import { Trash } from 'lucide-react';
 import { useReducer, useState, type JSX } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Navigate } from 'react-router';
-import {
-  geofenceFormSchema,
-  toGeofenceFormValues,
-} from '../../../../domain/admin/form-schemas';
-import {
-  formatCoordinate,
-  parseCoordinate,
-} from '../../../../domain/admin/typed-coordinate';
 import type { Coordinate } from '../../../../domain/geo/coordinate';
 import type { Geofence } from '../../../../domain/schemas/geofence';
-import { useFormSubmit } from '../../../../src/hooks/use-form-submit';
-import { useToast } from '../../../../src/hooks/use-toast';
-import {
-  useDeleteGeofenceMutation,
-  useSaveGeofenceMutation,
-} from '../../../../src/redux/endpoints/geofence-endpoints';
+import { useGeofenceForm } from '../../../../src/hooks/use-geofence-form';
 import { PATHS } from '../../app/paths';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { ErrorNotice } from '../../components/feedback/Notice';
@@ -38,15 +23,13 @@ interface GeofenceEditorProps {
 }
 
 function DeleteButton({
-  geofence: { id, name },
-  onDeleted,
+  name,
+  onDelete,
 }: {
-  geofence: Geofence;
-  onDeleted: () => void;
+  name: string;
+  onDelete: () => Promise<void>;
 }): JSX.Element {
   const { t } = useTranslation(['geofences', 'common']);
-  const { showToast } = useToast();
-  const [deleteGeofence] = useDeleteGeofenceMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -64,11 +47,7 @@ function DeleteButton({
           title={t('editor.deleteTitle', { name })}
           message={t('editor.deleteMessage')}
           actionLabel={t('editor.delete')}
-          onConfirm={async () => {
-            await deleteGeofence({ geofenceId: id }).unwrap();
-            showToast(t('editor.deleted'));
-            onDeleted();
-          }}
+          onConfirm={onDelete}
           onClose={() => setIsConfirming(false)}
         />
       )}
@@ -81,42 +60,28 @@ export function GeofenceEditor({
   otherGeofences,
 }: GeofenceEditorProps): JSX.Element {
   const { t } = useTranslation('geofences');
-  const { showToast } = useToast();
-  const [saveGeofence, { isSuccess: isSaved }] = useSaveGeofenceMutation();
-  const [isDeleted, setIsDeleted] = useState(false);
+  const {
+    form,
+    submission,
+    center,
+    radiusM,
+    isFinished,
+    setCenter,
+    deleteGeofence,
+  } = useGeofenceForm(geofence);
   const [cameraVersion, showCircle] = useReducer(
     (version: number) => version + 1,
     0,
   );
-  const form = useForm({
-    resolver: zodResolver(geofenceFormSchema),
-    defaultValues: toGeofenceFormValues(geofence),
-  });
-  const { control, formState } = form;
-  const [centerText, radiusM] = useWatch({
-    control,
-    name: ['center', 'radiusM'],
-  });
-  const submission = useFormSubmit(form, async values => {
-    await saveGeofence({
-      ...values,
-      geofenceId: geofence?.id ?? null,
-    }).unwrap();
-    showToast(t('editor.saved'));
-  });
-  const center = parseCoordinate(centerText);
 
   function moveCenter(coordinate: Coordinate): void {
-    form.setValue('center', formatCoordinate(coordinate), {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
+    setCenter(coordinate);
     if (center === null) {
       showCircle();
     }
   }
 
-  if (isSaved || isDeleted) {
+  if (isFinished) {
     return <Navigate to={PATHS.geofences} replace />;
   }
   return (
@@ -130,13 +95,16 @@ export function GeofenceEditor({
             )}
           />
           <Form flex={1} pt="xs" pb="lg" gap="lg" onSubmit={submission.submit}>
-            <GeofenceFields control={control} onCircleChange={showCircle} />
+            <GeofenceFields
+              control={form.control}
+              onCircleChange={showCircle}
+            />
             <ErrorNotice error={submission.formError} />
             <Group mt="auto" gap="xs">
               {geofence !== null && (
                 <DeleteButton
-                  geofence={geofence}
-                  onDeleted={() => setIsDeleted(true)}
+                  name={geofence.name}
+                  onDelete={() => deleteGeofence(geofence.id)}
                 />
               )}
               <Button type="submit" flex={1} loading={submission.isSubmitting}>
@@ -144,7 +112,7 @@ export function GeofenceEditor({
               </Button>
             </Group>
           </Form>
-          <UnsavedChangesGuard isDirty={formState.isDirty} />
+          <UnsavedChangesGuard isDirty={form.formState.isDirty} />
         </>
       }
     >

@@ -2,20 +2,21 @@ import { Divider, Switch, TextInput } from '@mantine/core';
 import type { JSX } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { GeofenceFormValues } from '../../../../domain/admin/form-schemas';
+import {
+  GEOFENCE_SWITCHES,
+  type GeofenceFormValues,
+} from '../../../../domain/admin/form-schemas';
+import { GEOFENCE_RADIUS_STEP_M } from '../../../../domain/admin/slider-steps';
 import { GEOFENCE_RADIUS_RANGE } from '../../../../domain/limits';
 import type { EditableGeofence } from '../../../../domain/schemas/geofence';
 import { SliderField } from '../../components/forms/SliderField';
 import { useInputProps } from '../../components/forms/use-input-props';
-import { GEOFENCE_SWITCHES } from './geofence-switches';
 
 interface GeofenceFieldsProps {
   control: Control<GeofenceFormValues, unknown, EditableGeofence>;
   /** Runs once the centre has been typed or the radius has been set. */
   onCircleChange: () => void;
 }
-
-const RADIUS_STEP_M = 10;
 
 export function GeofenceFields({
   control,
@@ -42,7 +43,7 @@ export function GeofenceFields({
         label={t('editor.radius')}
         unit={t('metres', { value: '' })}
         range={GEOFENCE_RADIUS_RANGE}
-        step={RADIUS_STEP_M}
+        step={GEOFENCE_RADIUS_STEP_M}
         onChangeEnd={onCircleChange}
       />
       <Divider />

@@ -11,6 +11,7 @@ import { useMemo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { z } from 'zod';
+import { GEOFENCE_SWITCHES } from '../../../../domain/admin/form-schemas';
 import { getBounds } from '../../../../domain/geo/coordinate';
 import type { Geofence } from '../../../../domain/schemas/geofence';
 import { matchesSearch } from '../../../../domain/text-search';
@@ -25,7 +26,6 @@ import { VirtualList } from '../../components/layout/VirtualList';
 import { GeofenceAreas } from '../../components/map/GeofenceAreas';
 import { MapView } from '../../components/map/MapView';
 import { useUrlFilters } from '../../hooks/use-url-filters';
-import { GEOFENCE_SWITCHES } from './geofence-switches';
 
 const filterSchema = z.object({ search: z.string().catch('') });
 

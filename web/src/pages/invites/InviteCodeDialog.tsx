@@ -6,8 +6,8 @@ import { getInviteStatus } from '../../../../domain/admin/invite-status';
 import type { SentInvite } from '../../../../domain/api/responses';
 import { formatInviteCode } from '../../../../domain/schemas/invite';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
+import { useInviteShareText } from '../../../../src/hooks/use-invite-actions';
 import { useNow } from '../../../../src/hooks/use-now';
-import { useProfile } from '../../../../src/hooks/use-profile';
 import { Dialog } from '../../components/dialogs/Dialog';
 import { Notice } from '../../components/feedback/Notice';
 
@@ -17,7 +17,7 @@ export function InviteCodeDialog({
   onClose,
 }: SentInvite & { onClose: () => void }): JSX.Element {
   const { t } = useTranslation(['people', 'web', 'common']);
-  const { organisation } = useProfile();
+  const shareText = useInviteShareText(invite);
   const date = useFormatters().formatDateOf(invite.expiresAt, 'withYear');
   const status = getInviteStatus(invite, isMailSent, useNow());
   const code = formatInviteCode(invite.code);
@@ -43,13 +43,7 @@ export function InviteCodeDialog({
       </Paper>
       <Text c="dimmed">{t('invite.assurance')}</Text>
       <Group justify="end" gap="xs">
-        <CopyButton
-          value={t('invite.shareText', {
-            organisation: organisation.name,
-            code,
-            date,
-          })}
-        >
+        <CopyButton value={shareText}>
           {({ copied, copy }) => (
             <Button
               variant="default"

@@ -2,12 +2,8 @@ import { Ban, RotateCw } from 'lucide-react';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Invite } from '../../../../domain/schemas/invite';
-import { useLanguage } from '../../../../src/hooks/use-language';
+import { useInviteActions } from '../../../../src/hooks/use-invite-actions';
 import { useToast, useToastAction } from '../../../../src/hooks/use-toast';
-import {
-  useResendInviteMutation,
-  useRevokeInviteMutation,
-} from '../../../../src/redux/endpoints/people-endpoints';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { RowMenu } from '../../components/table/RowMenu';
 
@@ -17,13 +13,11 @@ export function InviteMenu({
   invite: Invite;
 }): JSX.Element {
   const { t } = useTranslation('people');
-  const language = useLanguage();
   const { showToast } = useToast();
-  const [resendInvite] = useResendInviteMutation();
-  const [revokeInvite] = useRevokeInviteMutation();
+  const { resendInvite, revokeInvite } = useInviteActions(code);
   const [isRevoking, setIsRevoking] = useState(false);
   const resend = useToastAction(async () => {
-    const { isMailSent } = await resendInvite({ code, language }).unwrap();
+    const { isMailSent } = await resendInvite();
     if (isMailSent) {
       showToast(t('invite.sent'));
     } else {
@@ -55,10 +49,7 @@ export function InviteMenu({
           title={t('invite.revokeTitle')}
           message={t('invite.revokeMessage', { email })}
           actionLabel={t('invite.revoke')}
-          onConfirm={async () => {
-            await revokeInvite({ code }).unwrap();
-            showToast(t('invite.revoked'));
-          }}
+          onConfirm={revokeInvite}
           onClose={() => setIsRevoking(false)}
         />
       )}

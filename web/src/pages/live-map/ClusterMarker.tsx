@@ -5,10 +5,10 @@ import {
   getExpansionBounds,
   type Cluster,
 } from '../../../../domain/live/clusters';
+import { LIVE_STATE_TONES } from '../../../../src/themes/status-tones';
 import { fitBounds } from '../../components/map/camera';
 import { useMapState } from '../../components/map/map-context';
 import { MapMarker } from '../../components/map/MapMarker';
-import { LIVE_STATE_TONES } from '../../components/people/LiveStateIcon';
 import { PersonAvatar } from '../../components/people/PersonAvatar';
 import classes from './LiveMap.module.css';
 

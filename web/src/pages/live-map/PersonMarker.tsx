@@ -1,6 +1,7 @@
 import { UnstyledButton } from '@mantine/core';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getFirstName } from '../../../../domain/first-name';
 import type { LocatedPerson } from '../../../../domain/live/live-person';
 import { MapMarker } from '../../components/map/MapMarker';
 import { PersonAvatar } from '../../components/people/PersonAvatar';
@@ -23,7 +24,7 @@ export function PersonMarker({
       <div className={classes.person} data-selected={isSelected}>
         <PersonAvatar name={user.name} state={state} size={40} />
         <span aria-hidden className={classes.name}>
-          {user.name.split(' ')[0]}
+          {getFirstName(user.name)}
         </span>
         <UnstyledButton
           className={classes.personButton}

@@ -3,8 +3,8 @@ import { memo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LivePerson } from '../../../../domain/live/live-person';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
+import { LIVE_STATE_TONES } from '../../../../src/themes/status-tones';
 import { BatteryLevel } from '../../components/people/BatteryLevel';
-import { LIVE_STATE_TONES } from '../../components/people/LiveStateIcon';
 import { PersonAvatar } from '../../components/people/PersonAvatar';
 
 interface PersonSummaryProps {

@@ -3,14 +3,12 @@ import { Flag, Lock } from 'lucide-react';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createSearchParams, Link } from 'react-router';
-import { hasApprovedDate } from '../../../../domain/attendance/approved-periods';
 import type { DateRange } from '../../../../domain/time/calendar-date';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
 import {
   FINISHED_PRESETS,
   usePeriodApproval,
 } from '../../../../src/hooks/use-period-actions';
-import { useProfile } from '../../../../src/hooks/use-profile';
 import { useBuildReportQuery } from '../../../../src/redux/endpoints/report-endpoints';
 import { PATHS } from '../../app/paths';
 import { TimesheetTotals } from '../../components/attendance/TimesheetTotals';
@@ -26,8 +24,7 @@ export function ApprovePeriodCard(): JSX.Element {
   const { t } = useTranslation(['review', 'webRecords']);
   const { formatDateRange } = useFormatters();
   const [range, setRange] = useUrlRange('lastWeek');
-  const { openItemCount, approvePeriod } = usePeriodApproval(range);
-  const isLocked = hasApprovedDate(useProfile().organisation, range);
+  const { isLocked, openItemCount, approvePeriod } = usePeriodApproval(range);
   const [isConfirming, setIsConfirming] = useState(false);
   const timesheetQuery = createSearchParams({
     type: 'timesheet',
@@ -64,9 +61,7 @@ export function ApprovePeriodCard(): JSX.Element {
       <Divider />
       {/* Reopening counts what arrived late, so the key reads the totals again. */}
       <PeriodTotals key={String(isLocked)} range={range} />
-      {isLocked && (
-        <Notice icon={Lock}>{t('webRecords:approvals.alreadyApproved')}</Notice>
-      )}
+      {isLocked && <Notice icon={Lock}>{t('periods.alreadyApproved')}</Notice>}
       {openItemCount > 0 && (
         <Notice
           icon={Flag}

@@ -1,17 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Textarea } from '@mantine/core';
 import type { JSX } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { requestSchemas } from '../../../../domain/api/requests';
 import type { ApprovedPeriod } from '../../../../domain/schemas/organisation';
-import { useFormSubmit } from '../../../../src/hooks/use-form-submit';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
-import { useReopenPeriod } from '../../../../src/hooks/use-period-actions';
+import { useReopenPeriodForm } from '../../../../src/hooks/use-period-actions';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { useInputProps } from '../../components/forms/use-input-props';
-
-const formSchema = requestSchemas.reopenPeriod.pick({ reason: true });
 
 interface ReopenPeriodDialogProps {
   period: ApprovedPeriod;
@@ -24,15 +18,7 @@ export function ReopenPeriodDialog({
 }: ReopenPeriodDialogProps): JSX.Element {
   const { t } = useTranslation(['review', 'attendance']);
   const { formatDateRange } = useFormatters();
-  const reopenPeriod = useReopenPeriod(period.id);
-  const form = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { reason: '' },
-  });
-  const submission = useFormSubmit(form, async ({ reason }) => {
-    await reopenPeriod(reason);
-    onClose();
-  });
+  const { form, submission } = useReopenPeriodForm(period.id, onClose);
 
   return (
     <FormDialog

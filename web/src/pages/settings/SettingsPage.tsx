@@ -17,12 +17,9 @@ import {
 
 export function SettingsPage(): JSX.Element {
   const { t } = useTranslation(['settings', 'web', 'common']);
-  const editor = useSettingsForm();
-  const { form, submission, unconfirmedSettings } = editor;
-  const { isDirty, errors } = form.formState;
-  const warnings = isDirty ? editor.warnings : [];
-  const hasWarning = (kind: 'deletion' | 'reconsent') =>
-    warnings.some(warning => warning.kind === kind);
+  const { form, warnings, submission, error, confirmation, undoChanges } =
+    useSettingsForm();
+  const { isDirty } = form.formState;
 
   return (
     <>
@@ -33,15 +30,12 @@ export function SettingsPage(): JSX.Element {
         <MileageSection form={form} />
         {isDirty && (
           <div className={classes.saveBar}>
-            {/* The work days have no input that could take the focus and scroll into view. */}
-            <ErrorNotice
-              error={submission.formError ?? errors.workDays?.message}
-            />
+            <ErrorNotice error={error} />
             <Group gap="xs">
               <Text fw={500} flex={1} pl="xs">
                 {t('web:settings.unsaved')}
               </Text>
-              <Button variant="default" onClick={editor.undoChanges}>
+              <Button variant="default" onClick={undoChanges}>
                 {t('undo')}
               </Button>
               <Button type="submit" loading={submission.isSubmitting}>
@@ -51,18 +45,11 @@ export function SettingsPage(): JSX.Element {
           </div>
         )}
       </Form>
-      {unconfirmedSettings !== null && (
+      {confirmation !== null && (
         <ConfirmDialog
-          isDestructive={hasWarning('deletion')}
+          {...confirmation}
           title={t('effects.confirmTitle')}
-          message={t(
-            hasWarning('reconsent')
-              ? 'effects.confirmReconsentMessage'
-              : 'effects.confirmMessage',
-          )}
           actionLabel={t('common:save')}
-          onConfirm={() => editor.saveSettings(unconfirmedSettings)}
-          onClose={editor.closeConfirmation}
         >
           <WarningNotices warnings={warnings} />
         </ConfirmDialog>

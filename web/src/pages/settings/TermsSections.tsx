@@ -4,6 +4,10 @@ import type { JSX } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getBatteryUse } from '../../../../domain/admin/settings-effects';
+import {
+  SETTING_SLIDER_STEPS,
+  type SliderSetting,
+} from '../../../../domain/admin/slider-steps';
 import { SETTING_RANGES } from '../../../../domain/limits';
 import type { WorkHours } from '../../../../domain/schemas/settings';
 import { useProfile } from '../../../../src/hooks/use-profile';
@@ -26,23 +30,16 @@ interface WarningNoticesProps {
   terms?: SettingsWarning['term'][];
 }
 
-const SLIDER_STEPS = {
-  intervalSec: 10,
-  distanceFilterM: 5,
-  stationaryMin: 1,
-  retentionDays: 1,
-};
-
 export function WarningNotices({
   warnings,
   terms,
 }: WarningNoticesProps): JSX.Element[] {
   return warnings
     .filter(({ term }) => terms?.includes(term) ?? true)
-    .map(({ kind, message }) => (
+    .map(({ kind, tone, message }) => (
       <Notice
         key={message}
-        tone={kind === 'deletion' ? 'danger' : 'warning'}
+        tone={tone}
         icon={kind === 'deletion' ? Trash : ShieldAlert}
       >
         {message}
@@ -55,7 +52,7 @@ function SettingSlider({
   name,
 }: {
   form: SettingsForm;
-  name: keyof typeof SLIDER_STEPS;
+  name: SliderSetting;
 }): JSX.Element {
   const { t } = useTranslation('settings');
   const savedValue = useProfile().settings[name];
@@ -71,7 +68,7 @@ function SettingSlider({
       }
       unit={t(`values.${name}`, { value: '' })}
       range={SETTING_RANGES[name]}
-      step={SLIDER_STEPS[name]}
+      step={SETTING_SLIDER_STEPS[name]}
     />
   );
 }

@@ -2,8 +2,8 @@ import { Clock, Pencil, Trash } from 'lucide-react';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Team } from '../../../../domain/schemas/organisation';
+import { useDeleteTeam } from '../../../../src/hooks/use-team-forms';
 import { useToast } from '../../../../src/hooks/use-toast';
-import { useDeleteTeamMutation } from '../../../../src/redux/endpoints/people-endpoints';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { RowMenu } from '../../components/table/RowMenu';
 import { TeamHoursDialog } from './TeamHoursDialog';
@@ -16,17 +16,12 @@ interface TeamMenuProps {
 
 export function TeamMenu({ team, memberCount }: TeamMenuProps): JSX.Element {
   const { t } = useTranslation(['people', 'common']);
-  const { showToast, showError } = useToast();
-  const [deleteTeam] = useDeleteTeamMutation();
+  const { showError } = useToast();
+  const deleteTeam = useDeleteTeam(team.id);
   const [openDialog, setOpenDialog] = useState<
     'rename' | 'hours' | 'delete' | null
   >(null);
   const closeDialog = () => setOpenDialog(null);
-
-  async function confirmDelete(): Promise<void> {
-    await deleteTeam({ teamId: team.id }).unwrap();
-    showToast(t('team.deleted'));
-  }
 
   return (
     <>
@@ -70,7 +65,7 @@ export function TeamMenu({ team, memberCount }: TeamMenuProps): JSX.Element {
           title={t('team.deleteTitle', { name: team.name })}
           message={t('team.deleteMessage')}
           actionLabel={t('common:delete')}
-          onConfirm={confirmDelete}
+          onConfirm={deleteTeam}
           onClose={closeDialog}
         />
       )}

@@ -1,5 +1,0 @@
-export const GEOFENCE_SWITCHES = [
-  'autoClockIn',
-  'alertEnter',
-  'alertExit',
-] as const;
