@@ -42,9 +42,11 @@ service cloud.firestore {
 
     // ---- Values ----
 
+    // An operation on a value of another type is an error, which denies the request.
+
     // With every field also tested by name, this admits no other field.
     function hasFieldCount(data, fieldCount) {
-      return data is map && data.size() == fieldCount;
+      return data.size() == fieldCount;
     }
 
     function isId(value) {
@@ -56,21 +58,17 @@ service cloud.firestore {
       return isId(value) && value.matches(request.auth.uid + '_.+');
     }
 
-    function isInRange(value, min, max) {
-      return value is number && value >= min && value <= max;
-    }
-
     function isMeasurement(value) {
-      return isInRange(value, 0, 1000000000);
+      return value >= 0 && value <= 1000000000;
     }
 
     function isBattery(value) {
-      return value == null || (value is int && isInRange(value, 0, 100));
+      return value == null || (value is int && value >= 0 && value <= 100);
     }
 
     // A phone's clock may be up to 24 hours ahead.
     function isPhoneTime(value) {
-      return value is timestamp && value <= request.time + duration.value(24, 'h');
+      return value <= request.time + duration.value(24, 'h');
     }
 
     function parseDate(value) {
@@ -108,61 +106,67 @@ service cloud.firestore {
 
     // `givenAt` is the server's time and `ts` the phone's, hence the tolerance.
     function isCoveredByConsent(ts, consent) {
-      return consent.userId == request.auth.uid
-        && ts >= consent.givenAt - duration.value(5, 'm')
+      return ts >= consent.givenAt - duration.value(5, 'm')
         && (consent.withdrawnAt == null || ts <= consent.withdrawnAt);
     }
 
-    function isAfterErasure(ts) {
-      let erasedBefore = getUser(request.auth.uid).erasedBefore;
+    function isAfterErasure(ts, erasedBefore) {
       return erasedBefore == null || ts > erasedBefore;
     }
 
-    function isPermittedLocation(location, consent) {
-      return isInRange(location.lat, -90, 90)
-        && isInRange(location.lng, -180, 180)
+    function isPermittedLocation(location, userId, consent) {
+      return location.lat >= -90 && location.lat <= 90
+        && location.lng >= -180 && location.lng <= 180
         && isMeasurement(location.accuracyM)
+        && consent.userId == userId
         && isCoveredByConsent(location.ts, consent)
-        && isAfterErasure(location.ts);
+        && isAfterErasure(location.ts, getUser(userId).erasedBefore);
     }
 
     // ---- Written by their owner ----
+
+    // Every upload writes LocationPoint and DeviceStatus. Their conditions start
+    // with `resource == null ?`, because the emulator evaluates separate create
+    // and update conditions once before it has loaded `resource` and once after.
 
     // These rules run 500 times for one batch. A batch may read 20 distinct
     // documents, so its points share one consent.
     match /User/{userId}/LocationPoint/{pointId} {
       function isValidPoint(point) {
         return hasFieldCount(point, 14)
+          && isOwnerOf(point)
           && point.id == pointId
           && point.userId == userId
           && isId(pointId)
           && isId(point.sessionId)
-          && isId(point.consentId)
           && isTimeOfWorkDate(point.ts, point.workDate)
           && (point.speedMps == null || isMeasurement(point.speedMps))
           && isBattery(point.battery)
           && point.stationary is bool
           && point.mocked is bool
-          && isPermittedLocation(point, getConsent(point.consentId));
+          && isPermittedLocation(point, userId, getConsent(point.consentId));
       }
 
       allow read: if userId == request.auth.uid && isMemberOf(request.auth.token.orgId);
-      allow create: if isOwnerOf(request.resource.data) && isValidPoint(request.resource.data);
-      allow update: if isOwnerOf(resource.data) && isRepeat();
+      allow create, update: if resource == null
+        ? isValidPoint(request.resource.data)
+        : isOwnerOf(resource.data) && isRepeat();
     }
 
     match /DeviceStatus/{userId} {
       function isValidPosition(position, consent) {
         return hasFieldCount(position, 5)
           && isPhoneTime(position.ts)
-          && (position.bearingDeg == null || isInRange(position.bearingDeg, 0, 360))
+          && (position.bearingDeg == null
+            || (position.bearingDeg >= 0 && position.bearingDeg <= 360))
           && consent.withdrawnAt == null
-          && isPermittedLocation(position, consent);
+          && isPermittedLocation(position, userId, consent);
       }
 
       // `sentAt` has no upper bound: it is how the server learns of a wrong clock.
       function isValidStatus(status) {
         return hasFieldCount(status, 11)
+          && isOwnerOf(status)
           && status.userId == userId
           && isId(status.deviceId)
           && status.state in ['tracking', 'stationary', 'paused', 'off']
@@ -176,10 +180,26 @@ service cloud.firestore {
             || isValidPosition(status.position, getConsent(status.consentId)));
       }
 
+      // The document belongs to the phone that began the latest session. Any phone
+      // may replace a session dated in the future, or a position whose consent is withdrawn.
+      function canReplace(stored, status) {
+        return status.deviceId == stored.deviceId
+          || stored.sessionStartedAt == null
+          || stored.sessionStartedAt > request.time
+          || (status.sessionStartedAt != null && status.sessionStartedAt >= stored.sessionStartedAt)
+          || (stored.consentId != null && getConsent(stored.consentId).withdrawnAt != null);
+      }
+
+      // An earlier phone changes only the fields that start the processing of its points.
+      function canUpdate(stored, status) {
+        return canReplace(stored, status) || changesOnly(['workDate', 'sentAt', 'updatedAt']);
+      }
+
       allow get: if resource == null && canReadAbout(userId);
       allow read: if isOwnerOrAdminOf(resource.data);
-      allow create, update: if isOwnerOf(request.resource.data)
-        && isValidStatus(request.resource.data);
+      allow create, update: if resource == null
+        ? isValidStatus(request.resource.data)
+        : isValidStatus(request.resource.data) && canUpdate(resource.data, request.resource.data);
     }
 
     match /Consent/{consentId} {

@@ -53,6 +53,10 @@ const CLIENT_DOCUMENTS: ClientDocument[] = [
     outOfRangeValues: [
       { lat: 90.1 },
       { lat: NaN },
+      { lat: null },
+      { lat: '10' },
+      { ts: 0 },
+      { accuracyM: true },
       { lng: -180.1 },
       { accuracyM: -1 },
       { accuracyM: Infinity },
@@ -61,6 +65,7 @@ const CLIENT_DOCUMENTS: ClientDocument[] = [
       { battery: 50.5 },
       { workDate: '2020-01-01' },
       { sessionId: 'a/b' },
+      { consentId: 'a/b' },
       { consentId: 'missing' },
     ],
   },
