@@ -5,10 +5,18 @@ function normalizeText(text: string): string {
     .toLowerCase();
 }
 
+/** `matchesSearch` for a long list: `searchText` is normalised once. */
+export function createSearchMatcher(
+  searchText: string,
+): (text: string) => boolean {
+  const words = normalizeText(searchText).split(/\s+/);
+  return text => {
+    const normalizedText = normalizeText(text);
+    return words.every(word => normalizedText.includes(word));
+  };
+}
+
 /** Whether `text` contains every word of `searchText`, ignoring case and accents. */
 export function matchesSearch(text: string, searchText: string): boolean {
-  const normalizedText = normalizeText(text);
-  return normalizeText(searchText)
-    .split(/\s+/)
-    .every(word => normalizedText.includes(word));
+  return createSearchMatcher(searchText)(text);
 }

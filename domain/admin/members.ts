@@ -1,7 +1,7 @@
 import type { Consent } from '../schemas/consent';
 import type { Team } from '../schemas/organisation';
 import type { LeavePeriod, User } from '../schemas/user';
-import { matchesSearch } from '../text-search';
+import { createSearchMatcher } from '../text-search';
 
 export type MemberAction =
   | 'move'
@@ -94,11 +94,12 @@ export function searchMemberGroups(
   if (searchText.trim() === '') {
     return groups;
   }
+  const isMatch = createSearchMatcher(searchText);
   return groups
     .map(group => ({
       ...group,
       members: group.members.filter(({ name, email }) =>
-        matchesSearch(`${name} ${email}`, searchText),
+        isMatch(`${name} ${email}`),
       ),
     }))
     .filter(group => group.members.length > 0);

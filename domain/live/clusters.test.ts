@@ -27,6 +27,25 @@ test('people 200 m apart have their own markers at street zoom', () => {
   });
 });
 
+test('a cluster lies at the mean of its people', () => {
+  expect(layOutAt([0, 200], 13).clusters[0].lat).toBeCloseTo(
+    getPositionNorth(100).lat,
+    6,
+  );
+});
+
+test('a view across the antimeridian has the markers of both sides', () => {
+  const people = [179.9, -179.9, 0].map(lng => {
+    const person = buildLivePerson({ id: `user${lng}` });
+    return { ...person, position: { ...person.position, lat: -16.5, lng } };
+  });
+  const fiji = { south: -17, north: -16, west: 179.5, east: -179.5 };
+
+  expect(layOutMarkers(people, { bounds: fiji, zoom: 12 }).people).toEqual(
+    people.slice(0, 2),
+  );
+});
+
 test('a person outside the viewport has no marker', () => {
   expect(layOutAt([20_000], 13)).toEqual({ people: [], clusters: [] });
 });

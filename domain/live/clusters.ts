@@ -1,4 +1,3 @@
-import Supercluster from 'supercluster';
 import {
   getBounds,
   getDistanceM,
@@ -12,7 +11,8 @@ import {
   type LiveState,
   type LocatedPerson,
 } from './live-person';
-import { TILE_SIZE_PT, type Viewport } from './viewport';
+import { groupByProximity } from './proximity-groups';
+import { isInBounds, toMapPoint, type Viewport } from './viewport';
 
 /** Markers closer than this would cover each other. */
 const CLUSTER_RADIUS_PT = 56;
@@ -34,17 +34,17 @@ export interface MarkerLayout {
   clusters: Cluster[];
 }
 
-function createCluster(
-  people: LocatedPerson[],
-  [lng = 0, lat = 0]: number[],
-): Cluster {
+function createCluster(people: LocatedPerson[]): Cluster {
   const state = LIVE_STATES.find(key =>
     people.some(person => person.state === key),
   );
+  const getMean = (axis: keyof Coordinate) =>
+    people.reduce((sum, { position }) => sum + position[axis], 0) /
+    people.length;
   return {
     id: `cluster_${people[0]?.user.id}`,
-    lat,
-    lng,
+    lat: getMean('lat'),
+    lng: getMean('lng'),
     state: state ?? 'off',
     people,
   };
@@ -55,44 +55,17 @@ export function layOutMarkers(
   people: readonly LivePerson[],
   { bounds, zoom }: Viewport,
 ): MarkerLayout {
-  // Positions change far more often than the zoom, so only the current level is indexed.
-  const level = Math.max(0, Math.floor(zoom));
-  const index = new Supercluster<{ person: LocatedPerson; order: number }>({
-    minZoom: level,
-    maxZoom: level,
-    extent: TILE_SIZE_PT,
-    radius: CLUSTER_RADIUS_PT / 2 ** (zoom - level),
-  }).load(
-    people.filter(isLocated).map((person, order) => ({
-      type: 'Feature',
-      properties: { person, order },
-      geometry: {
-        type: 'Point',
-        coordinates: [person.position.lng, person.position.lat],
-      },
-    })),
-  );
+  // People out of view are grouped too, so that a pan does not change the clusters.
+  const groups = groupByProximity(
+    people.filter(isLocated),
+    ({ position }) => toMapPoint(position, zoom),
+    CLUSTER_RADIUS_PT,
+  ).filter(group => group.some(({ position }) => isInBounds(position, bounds)));
 
-  const layout: MarkerLayout = { people: [], clusters: [] };
-  const { west, south, east, north } = bounds;
-  for (const { properties, geometry } of index.getClusters(
-    [west, south, east, north],
-    level,
-  )) {
-    if ('cluster_id' in properties) {
-      // The index reorders its leaves whenever anyone moves.
-      const members = index
-        .getLeaves(properties.cluster_id, Infinity)
-        .sort(
-          (first, second) => first.properties.order - second.properties.order,
-        )
-        .map(leaf => leaf.properties.person);
-      layout.clusters.push(createCluster(members, geometry.coordinates));
-    } else {
-      layout.people.push(properties.person);
-    }
-  }
-  return layout;
+  return {
+    people: groups.filter(group => group.length === 1).flat(),
+    clusters: groups.filter(group => group.length > 1).map(createCluster),
+  };
 }
 
 /** The bounds to zoom to from `zoom`, or null when zooming would not separate the cluster. */

@@ -1,4 +1,4 @@
-import { matchesSearch } from '../text-search';
+import { createSearchMatcher } from '../text-search';
 import { LIVE_STATES, type LivePerson, type LiveState } from './live-person';
 
 /** Null leaves a criterion out. */
@@ -30,11 +30,11 @@ export function filterLivePeople(
     stationary: [],
     off: [],
   };
+  const isMatch = createSearchMatcher(searchText);
   const matches = people.filter(
     ({ user }) =>
       (teamId === null || user.teamId === teamId) &&
-      (searchText === '' ||
-        matchesSearch(`${user.name} ${user.teamName ?? ''}`, searchText)),
+      (searchText === '' || isMatch(`${user.name} ${user.teamName ?? ''}`)),
   );
   for (const person of matches) {
     groups[person.state].push(person);

@@ -1,6 +1,7 @@
 import {
   getCircleBounds,
   METRES_PER_DEGREE_LATITUDE,
+  RADIANS_PER_DEGREE,
   type Bounds,
   type Coordinate,
 } from '../geo/coordinate';
@@ -12,6 +13,12 @@ export interface Viewport {
   bounds: Bounds;
   /** Web Mercator zoom level for tiles of `TILE_SIZE_PT`. */
   zoom: number;
+}
+
+/** A Web Mercator position in points, with `y` growing to the north. */
+export interface MapPoint {
+  x: number;
+  y: number;
 }
 
 interface Circle extends Coordinate {
@@ -45,11 +52,33 @@ export function addOverscan({ bounds, zoom }: Viewport): Viewport {
   };
 }
 
+export function toMapPoint({ lat, lng }: Coordinate, zoom: number): MapPoint {
+  const worldRadiusPt = (TILE_SIZE_PT * 2 ** zoom) / (2 * Math.PI);
+  return {
+    x: worldRadiusPt * lng * RADIANS_PER_DEGREE,
+    y: worldRadiusPt * Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)),
+  };
+}
+
 /** The size of the circle's radius on screen. */
 export function getRadiusPt({ lat, radiusM }: Circle, zoom: number): number {
   const parallelLengthM =
-    360 * METRES_PER_DEGREE_LATITUDE * Math.cos((lat * Math.PI) / 180);
+    360 * METRES_PER_DEGREE_LATITUDE * Math.cos(lat * RADIANS_PER_DEGREE);
   return (radiusM / parallelLengthM) * TILE_SIZE_PT * 2 ** zoom;
+}
+
+/** Whether the circle of `radiusM` around `center` reaches into `bounds`. */
+export function isInBounds(
+  center: Coordinate,
+  bounds: Bounds,
+  radiusM = 0,
+): boolean {
+  const { south, west, north, east } = getCircleBounds(center, radiusM);
+  const isInLongitude =
+    bounds.west <= bounds.east
+      ? east >= bounds.west && west <= bounds.east
+      : east >= bounds.west || west <= bounds.east;
+  return isInLongitude && north >= bounds.south && south <= bounds.north;
 }
 
 /** False for a circle that is out of view, or too small to see at this zoom. */
@@ -57,15 +86,8 @@ export function isCircleVisible(
   circle: Circle,
   { bounds, zoom }: Viewport,
 ): boolean {
-  const { south, west, north, east } = getCircleBounds(circle, circle.radiusM);
-  const isInLongitude =
-    bounds.west <= bounds.east
-      ? east >= bounds.west && west <= bounds.east
-      : east >= bounds.west || west <= bounds.east;
   return (
-    isInLongitude &&
-    north >= bounds.south &&
-    south <= bounds.north &&
+    isInBounds(circle, bounds, circle.radiusM) &&
     getRadiusPt(circle, zoom) >= MIN_VISIBLE_RADIUS_PT
   );
 }
