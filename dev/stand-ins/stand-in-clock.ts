@@ -18,8 +18,6 @@ interface Timer {
   callback: () => void;
 }
 
-export type StandInClock = ReturnType<typeof createStandInClock>;
-
 /** `setTimeout` takes at most a signed 32-bit delay. */
 const MAX_HOST_DELAY_MS = 2 ** 31 - 1;
 

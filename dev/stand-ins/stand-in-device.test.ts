@@ -3,6 +3,7 @@ import type { LocationFix } from '../../src/services/device/location-source';
 import { createStandInDevice, type StandInOptions } from './stand-in-device';
 
 const ORIGIN = { lat: 52.6, lng: -1.4 };
+const CONTENT = { title: 'Title', body: 'Body' };
 
 function createManualDevice(options: StandInOptions = {}) {
   return createStandInDevice({ clock: 'manual', startTime: 0, ...options });
@@ -11,11 +12,13 @@ function createManualDevice(options: StandInOptions = {}) {
 function createWatchingDevice() {
   const standIn = createManualDevice({ position: ORIGIN });
   const fixes: LocationFix[] = [];
+  const onError = jest.fn();
   standIn.device.locationSource.startWatch(
     { fixIntervalSec: 15, isStationary: false },
     fix => fixes.push(fix),
+    onError,
   );
-  return { ...standIn, fixes };
+  return { ...standIn, fixes, onError };
 }
 
 test('runs each timer at its due time, in order', async () => {
@@ -94,4 +97,52 @@ test('a prompt resolves a permission request with its answer', async () => {
   controls.answerPrompt(true);
 
   expect(await request).toBe(true);
+});
+
+test('a watch reports errors in place of fixes while location services are off', async () => {
+  const { controls, fixes, onError } = createWatchingDevice();
+
+  controls.setPermissions({ locationServices: false });
+  await controls.advanceTime(15_000);
+
+  expect(fixes).toEqual([]);
+  expect(onError).toHaveBeenCalled();
+});
+
+test('background and precise location need foreground location', async () => {
+  const { device } = createManualDevice({
+    permissions: { foregroundLocation: false },
+  });
+
+  expect(await device.permissionGateway.getReport()).toMatchObject({
+    backgroundLocation: false,
+    preciseLocation: false,
+  });
+});
+
+test.each([
+  ['android', false],
+  ['ios', true],
+] as const)(
+  'on %s, the tracking notification outlives a kill: %s',
+  async (operatingSystem, expectedIsShowing) => {
+    const { device, controls } = createManualDevice({ operatingSystem });
+    await device.trackingNotifier.show({ ...CONTENT, actions: [] });
+
+    controls.killProcess();
+
+    const isShowing = controls.getState().trackingNotification !== null;
+    expect(isShowing).toBe(expectedIsShowing);
+  },
+);
+
+test('cancelling a wake-up on iOS removes its reminder', async () => {
+  const { device, controls } = createManualDevice({ operatingSystem: 'ios' });
+  await device.resumeController.scheduleWakeUp(1_000, CONTENT);
+  await controls.advanceTime(1_000);
+  expect(Object.values(controls.getState().messages)).toEqual([CONTENT]);
+
+  await device.resumeController.cancelWakeUp();
+
+  expect(controls.getState().messages).toEqual({});
 });

@@ -36,10 +36,6 @@ export interface StandInOptions extends ClockOptions {
   timeZone?: string;
 }
 
-export type StandInDevice = ReturnType<typeof createStandInDevice>;
-
-export type StandInControls = StandInDevice['controls'];
-
 /** A phone for Node and the browser: `device` is the app's side, `controls` the tester's. */
 export function createStandInDevice(options: StandInOptions = {}) {
   const { operatingSystem = 'android' } = options;
@@ -51,7 +47,7 @@ export function createStandInDevice(options: StandInOptions = {}) {
     options.storage ?? createMemoryStorage(),
   );
   const location = createStandInLocation(state, clock.systemScheduler);
-  const permissions = createStandInPermissions(state);
+  const permissions = createStandInPermissions(state, operatingSystem);
   const notifiers = createStandInNotifiers(state);
   const resume = createStandInResume({
     state,
@@ -84,7 +80,11 @@ export function createStandInDevice(options: StandInOptions = {}) {
     clock.clearAppTimers();
     location.locationSource.stopWatch();
     notifiers.clearListeners();
-    state.update({ trackingNotification: null, isSplashVisible: true });
+    state.update({ isSplashVisible: true });
+    // On Android the notification belongs to the process's service. iOS keeps it.
+    if (operatingSystem === 'android') {
+      state.update({ trackingNotification: null });
+    }
   }
 
   const controls = {
@@ -101,11 +101,6 @@ export function createStandInDevice(options: StandInOptions = {}) {
     setForeground: foreground.setValue,
     setBattery: (battery: BatteryReading) => state.update({ battery }),
     killProcess,
-    /** Cancels every timer, so that a real clock lets Node exit. */
-    dispose: () => {
-      killProcess();
-      void resume.resumeController.cancelWakeUp();
-    },
   };
 
   controls.setPermissions(options.permissions ?? {});

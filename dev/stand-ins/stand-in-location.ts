@@ -18,13 +18,17 @@ interface Motion {
   startTime: number;
 }
 
-/** A GPS receiver that is still or follows a path. Without a position it delivers nothing. */
+/**
+ * A GPS receiver that is still or follows a path. Without a position it delivers
+ * nothing, and without access to the location it reports errors in place of fixes.
+ */
 export function createStandInLocation(
   state: DeviceStateStore,
   scheduler: Scheduler,
 ) {
   let motion: Motion = { path: [], speedMps: 0, startTime: 0 };
   let deliverFix: ((fix: LocationFix) => void) | undefined;
+  let reportError: (() => void) | undefined;
   let cancelNextFix: Unsubscribe | undefined;
 
   function getCurrentFix(): LocationFix | null {
@@ -44,12 +48,19 @@ export function createStandInLocation(
         };
   }
 
+  function hasLocationAccess(): boolean {
+    const { permissions } = state.getValue();
+    return permissions.foregroundLocation && permissions.locationServices;
+  }
+
   function scheduleFix(delayMs: number, intervalMs: number): void {
     cancelNextFix = scheduler.setTimeout(() => {
       // Scheduled first, because the listener may replace or stop the watch.
       scheduleFix(intervalMs, intervalMs);
       const fix = getCurrentFix();
-      if (fix !== null) {
+      if (!hasLocationAccess()) {
+        reportError?.();
+      } else if (fix !== null) {
         deliverFix?.(fix);
       }
     }, delayMs);
@@ -67,11 +78,12 @@ export function createStandInLocation(
   }
 
   const locationSource: LocationSource = {
-    startWatch(watch, onFix) {
+    startWatch(watch, onFix, onError) {
       const intervalMs = watch.fixIntervalSec * SECOND_MS;
       cancelNextFix?.();
       scheduleFix(deliverFix === undefined ? 0 : intervalMs, intervalMs);
       deliverFix = onFix;
+      reportError = onError;
       state.update({ watch });
     },
     stopWatch() {
@@ -90,7 +102,7 @@ export function createStandInLocation(
       /** Travels along `path` as the clock runs, and stays at its end. */
       followPath,
       standStill: () => setPosition(getCurrentFix()),
-      /** Delivers one fix at once, when a watch is active. */
+      /** Delivers one fix at once, when a watch is active, whatever the permissions. */
       emitFix: (fix: Coordinate & Partial<LocationFix>) =>
         deliverFix?.({
           ts: scheduler.getTime(),

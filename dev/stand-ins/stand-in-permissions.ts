@@ -1,3 +1,4 @@
+import type { Device } from '../../src/services/device/device';
 import type {
   PermissionGateway,
   PermissionReport,
@@ -5,7 +6,27 @@ import type {
 } from '../../src/services/device/permission-gateway';
 import type { DeviceStateStore, PermissionAnswers } from './device-state';
 
-export function createStandInPermissions(state: DeviceStateStore) {
+/** What the native gateways report for `granted`, the switches in the system settings. */
+function toReport(
+  granted: PermissionReport,
+  operatingSystem: Device['operatingSystem'],
+): PermissionReport {
+  const { foregroundLocation } = granted;
+  return {
+    ...granted,
+    backgroundLocation: foregroundLocation && granted.backgroundLocation,
+    preciseLocation: foregroundLocation && granted.preciseLocation,
+    batteryUnrestricted:
+      operatingSystem === 'ios' || granted.batteryUnrestricted,
+  };
+}
+
+export function createStandInPermissions(
+  state: DeviceStateStore,
+  operatingSystem: Device['operatingSystem'],
+) {
+  const getReport = () =>
+    toReport(state.getValue().permissions, operatingSystem);
   let resolvePrompt: ((isGranted: boolean) => void) | undefined;
 
   function setPermissions(changes: Partial<PermissionReport>): void {
@@ -28,7 +49,7 @@ export function createStandInPermissions(state: DeviceStateStore) {
   }
 
   const permissionGateway: PermissionGateway = {
-    getReport: () => Promise.resolve(state.getValue().permissions),
+    getReport: () => Promise.resolve(getReport()),
     async request(permission) {
       const { permissions, requestedPermissions } = state.getValue();
       state.update({
@@ -37,7 +58,7 @@ export function createStandInPermissions(state: DeviceStateStore) {
       const isGranted =
         permissions[permission] || (await getAnswer(permission));
       setPermissions({ [permission]: isGranted });
-      return isGranted;
+      return getReport()[permission];
     },
     openSettings(permission) {
       state.update({

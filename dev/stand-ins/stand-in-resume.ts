@@ -7,6 +7,8 @@ import type {
 import type { Unsubscribe } from '../../src/services/observable';
 import type { DeviceStateStore } from './device-state';
 
+const REMINDER_ID = 'wakeUp';
+
 interface ResumeDependencies {
   state: DeviceStateStore;
   scheduler: Scheduler;
@@ -36,7 +38,7 @@ export function createStandInResume({
         if (operatingSystem === 'android') {
           runHeadlessTask?.();
         } else {
-          void messageNotifier.show('wakeUp', reminder);
+          void messageNotifier.show(REMINDER_ID, reminder);
         }
       }, time - scheduler.getTime());
       return Promise.resolve();
@@ -44,7 +46,8 @@ export function createStandInResume({
     cancelWakeUp() {
       cancelTimer?.();
       state.update({ wakeUp: null });
-      return Promise.resolve();
+      // On iOS, cancelling also removes a reminder that is already showing.
+      return messageNotifier.hide(REMINDER_ID);
     },
   };
 

@@ -48,7 +48,7 @@ export function StandInMapCanvas({
   );
 
   const reportViewport = useEffectEvent((restingCamera: Camera) =>
-    props.onViewportChange?.(getViewport(restingCamera)),
+    props.onViewportChange?.(getViewport(restingCamera, padding)),
   );
   useEffect(() => {
     if (idleCamera !== null) {
@@ -74,7 +74,7 @@ export function StandInMapCanvas({
           ...SURFACE_STYLE,
           touchAction: isInteractive ? 'none' : 'auto',
         }}
-        {...(isInteractive ? gestures : { onClick: gestures.onClick })}
+        {...(isInteractive && gestures)}
       >
         {camera !== null && (
           <CameraContext value={camera}>

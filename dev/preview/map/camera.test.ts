@@ -1,5 +1,6 @@
 import {
   fitCamera,
+  getViewport,
   toCoordinate,
   toScreen,
   toWorld,
@@ -24,4 +25,11 @@ test('zooming keeps the coordinate under the pointer', () => {
 
   expect(coordinate.lat).toBeCloseTo(toCoordinate(camera, focus).lat, 8);
   expect(coordinate.lng).toBeCloseTo(toCoordinate(camera, focus).lng, 8);
+});
+
+test('the viewport leaves out the padding', () => {
+  const { bounds } = getViewport(camera, PADDING);
+
+  expect(bounds.west).toBeCloseTo(BOUNDS.west, 8);
+  expect(bounds.east).toBeCloseTo(BOUNDS.east, 8);
 });

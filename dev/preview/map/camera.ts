@@ -62,9 +62,16 @@ export function getPointsPerMetre(camera: Camera, lat: number): number {
   return (WORLD_SIZE * camera.scale) / parallelLengthM;
 }
 
-export function getViewport(camera: Camera): MapViewport {
-  const northWest = toCoordinate(camera, { x: 0, y: 0 });
-  const southEast = toCoordinate(camera, { x: camera.width, y: camera.height });
+/** As the native map does, reports only the area inside the padding. */
+export function getViewport(
+  camera: Camera,
+  { top, right, bottom, left }: MapPadding,
+): MapViewport {
+  const northWest = toCoordinate(camera, { x: left, y: top });
+  const southEast = toCoordinate(camera, {
+    x: Math.max(left + MIN_FIT_SIZE, camera.width - right),
+    y: Math.max(top + MIN_FIT_SIZE, camera.height - bottom),
+  });
   return {
     zoom: Math.log2(camera.scale),
     bounds: {

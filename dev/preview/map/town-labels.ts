@@ -3,7 +3,7 @@ import type { TownFeature } from '../../demo/town';
 import { town } from '../../demo/town-in-browser';
 import { toWorld, type Camera, type Point } from './camera';
 
-export interface TownLabel {
+interface TownLabel {
   kind: 'road' | 'park' | 'water';
   text: string;
   position: Point;

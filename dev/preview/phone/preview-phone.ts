@@ -51,7 +51,7 @@ export function createPreviewPhone(options: PhoneOptions) {
   }
 
   connectNetworkSwitch(device.connectivityMonitor);
-  controls.setHeadlessTask(() => void startApp().tracking.refresh());
+  controls.setHeadlessTask(() => void startApp().tracking.refreshAndSync());
   startApp();
 
   return {
