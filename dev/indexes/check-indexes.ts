@@ -7,7 +7,11 @@ import { findMissingIndexes, indexUsageSchema } from './index-coverage';
  * with firestore.indexes.json. It rejects with the entries to add, or resolves
  * to a summary line. The emulator does not report queries on a single field.
  */
-export async function checkIndexes(): Promise<string> {
+export async function checkIndexes({
+  requiresQueries,
+}: {
+  requiresQueries: boolean;
+}): Promise<string> {
   const { host, firestorePort } = EMULATOR_ADDRESSES;
   const database = `projects/${PROJECT_ID}/databases/(default)`;
   const response = await fetch(
@@ -17,6 +21,9 @@ export async function checkIndexes(): Promise<string> {
     throw new Error(`The indexUsage request failed with ${response.status}`);
   }
   const usedIndexes = indexUsageSchema.parse(await response.json());
+  if (requiresQueries && usedIndexes.length === 0) {
+    throw new Error('The emulator reported no query, so no index was checked.');
+  }
   const missingIndexes = findMissingIndexes(usedIndexes, indexConfiguration);
   if (missingIndexes.length > 0) {
     throw new Error(

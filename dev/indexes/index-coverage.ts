@@ -19,7 +19,7 @@ interface FieldOverride {
   indexes: { queryScope: string; order?: string }[];
 }
 
-export interface IndexConfiguration {
+interface IndexConfiguration {
   indexes: CompositeIndex[];
   fieldOverrides: FieldOverride[];
 }

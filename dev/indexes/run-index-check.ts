@@ -1,7 +1,7 @@
 // Usage, while the emulators run: npx tsx dev/indexes/run-index-check.ts
 import { checkIndexes } from './check-indexes';
 
-checkIndexes().then(console.log, (error: Error) => {
+checkIndexes({ requiresQueries: true }).then(console.log, (error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });

@@ -10,7 +10,7 @@ const STOP_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 250;
 const LOG_TAIL_LINE_COUNT = 20;
 
-export interface BackgroundCommand {
+interface BackgroundCommand {
   /** Also names its log file. */
   name: string;
   command: string;

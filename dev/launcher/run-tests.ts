@@ -22,12 +22,12 @@ const EMULATOR_OPTIONS = [
 ];
 
 function hasMatchingTests(jestArguments: string[]): boolean {
-  const json = execFileSync(JEST_COMMAND, [
-    ...jestArguments,
-    '--listTests',
-    '--json',
-  ]);
-  return json.includes('.test.');
+  const json = execFileSync(
+    JEST_COMMAND,
+    [...jestArguments, '--listTests', '--json'],
+    { encoding: 'utf8' },
+  );
+  return (JSON.parse(json) as string[]).length > 0;
 }
 
 async function runTests(processes: ProcessManager): Promise<void> {
@@ -41,7 +41,8 @@ async function runTests(processes: ProcessManager): Promise<void> {
   for (const jestArguments of runs) {
     await processes.runCommand(JEST_COMMAND, jestArguments);
   }
-  console.log(await checkIndexes());
+  const isWholeSuite = userArguments.length === 0;
+  console.log(await checkIndexes({ requiresQueries: isWholeSuite }));
 }
 
 runWithServices(

@@ -5,7 +5,7 @@ import type { Service } from './services';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
-export interface LaunchOptions {
+interface LaunchOptions {
   services: Service[];
   /** Uses a service that is already listening, where the default is to report its port as taken. */
   reusesRunningServices?: boolean;

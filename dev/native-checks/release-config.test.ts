@@ -48,6 +48,7 @@ test.each([
   ['FIREBASE_PROJECT_ID is required', () => writeEnvFile('')],
   ['FIREBASE_EMULATOR_HOST must be empty', () => '.env.example'],
   ['FIREBASE_PROJECT_ID must not name a demo project', () => '.env.example'],
+  ['FIREBASE_API_KEY must be', () => writeEnvFile('FIREBASE_API_KEY=emulator')],
   ['GOOGLE_MAPS_API_KEY must be', () => writeEnvFile(FIREBASE_ENV)],
 ])('an Android release fails with "%s"', (expectedMessage, getEnvPath) => {
   expect(verifyConfig('android', getEnvPath())).toMatchObject({
