@@ -1,87 +1,56 @@
 import path from 'node:path';
 import type { Page } from 'playwright-core';
-import { DESKTOP_SIZE, openPage } from '../../e2e/support/browser';
-import {
-  openPhone,
-  PHONE_SIZE,
-  SMALL_PHONE_SIZE,
-} from '../../e2e/support/phone';
+import { closePages, openPage } from '../../e2e/support/browser';
+import { openPhone } from '../../e2e/support/phone';
 import { WEB_PANEL_URL } from '../addresses';
-import { prepareDemo } from '../demo/prepare-demo';
 import type { ScenarioContext } from './scenario';
+import { getSharedDemo } from './shared-demo';
+import type { Variant } from './variants';
+import { waitUntilRendered } from './wait-until-rendered';
 
-/** Time for a theme change, a map's camera and a list's layout to finish drawing. */
-const RENDER_DELAY_MS = 500;
-
-const NARROW_DESKTOP_SIZE = { width: 1024, height: 700 };
-
-export interface Variant {
-  name: string;
-  hasLongNames: boolean;
-  phoneSize: typeof PHONE_SIZE;
-  desktopSize: typeof DESKTOP_SIZE;
-  themes: ('light' | 'dark')[];
-}
-
-export const VARIANTS: Variant[] = [
-  {
-    name: 'regular',
-    hasLongNames: false,
-    phoneSize: PHONE_SIZE,
-    desktopSize: DESKTOP_SIZE,
-    themes: ['light', 'dark'],
-  },
-  {
-    name: 'small',
-    hasLongNames: true,
-    phoneSize: SMALL_PHONE_SIZE,
-    desktopSize: NARROW_DESKTOP_SIZE,
-    themes: ['light'],
-  },
-];
+/** The names of captures that are meant to show a skeleton or a spinner. */
+const LOADING_STATE_PATTERN = /loading|pending/;
 
 /** Captures are saved as `outputDirectory/AREA-NAME.VARIANT-THEME.png`. */
 export function createScenarioContext(
   outputDirectory: string,
   area: string,
   { name: variantName, hasLongNames, phoneSize, desktopSize, themes }: Variant,
-): ScenarioContext {
-  let lastPage: Page | undefined;
+): ScenarioContext & { closePages: () => Promise<void> } {
+  const pages: Page[] = [];
 
   return {
     hasLongNames,
-    getDemo: () => prepareDemo({ hasLongNames }),
+    getDemo: () => getSharedDemo(hasLongNames),
     async openPhone(options) {
       const phone = await openPhone({
         size: phoneSize,
         pixelRatio: 2,
         ...options,
       });
-      lastPage = phone.page;
+      pages.push(phone.page);
       return phone;
     },
     async openWebPanel(options) {
-      lastPage = await openPage(WEB_PANEL_URL, {
+      const page = await openPage(WEB_PANEL_URL, {
         size: desktopSize,
         ...options,
       });
-      return lastPage;
+      pages.push(page);
+      return page;
     },
     async capture(name) {
+      const page = pages.at(-1);
+      if (page === undefined) {
+        throw new Error(`No page is open for the capture "${name}"`);
+      }
       for (const theme of themes) {
         const fileName = `${area}-${name}.${variantName}-${theme}.png`;
-        await lastPage?.emulateMedia({ colorScheme: theme });
-        await lastPage?.waitForTimeout(RENDER_DELAY_MS);
-        // The web panel's map loads its style again for each theme.
-        await lastPage
-          ?.getByRole('progressbar', {
-            name: /Loading the map|Cargando el mapa/,
-          })
-          .waitFor({ state: 'detached' });
-        await lastPage?.screenshot({
-          path: path.join(outputDirectory, fileName),
-        });
+        await page.emulateMedia({ colorScheme: theme });
+        await waitUntilRendered(page, LOADING_STATE_PATTERN.test(name));
+        await page.screenshot({ path: path.join(outputDirectory, fileName) });
       }
     },
+    closePages: () => closePages(pages),
   };
 }

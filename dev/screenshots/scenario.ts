@@ -4,13 +4,16 @@ import type { OpenPhoneOptions, Phone } from '../../e2e/support/phone';
 import type { Demo } from '../demo/demo';
 
 export interface ScenarioContext {
-  /** True on the second run, which is on a small phone or a narrow window. */
+  /** True in the `small` variant, which is on a small phone or a narrow window. */
   hasLongNames: boolean;
-  /** The demo organisation, with long names on the second run. Scenarios share it: do not change it. */
+  /** The demo organisation, with long names in that variant. Scenarios share it: do not change it. */
   getDemo: () => Promise<Demo>;
   openPhone: (options?: OpenPhoneOptions) => Promise<Phone>;
   openWebPanel: (options?: PageOptions) => Promise<Page>;
-  /** Saves the page that was opened last, in both themes. */
+  /**
+   * Saves the page that was opened last, in each theme, once it has stopped changing.
+   * It also waits for skeletons and spinners, unless `name` contains `loading` or `pending`.
+   */
   capture: (name: string) => Promise<void>;
 }
 

@@ -1,20 +1,26 @@
 // npm run screenshots -- DIRECTORY [FILTER]
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
+import { SECOND_MS } from '../../domain/time/durations';
 import { closeBrowser, closePages } from '../../e2e/support/browser';
 import { getChromiumPath } from '../launcher/find-executable';
 import { runWithServices } from '../launcher/run-with-services';
 import { builtPreview, emulators, mailInbox } from '../launcher/services';
-import type { ScenarioContext, Scenarios } from './scenario';
-import { createScenarioContext, VARIANTS } from './scenario-context';
+import type { Scenarios } from './scenario';
+import { createScenarioContext } from './scenario-context';
+import { VARIANTS } from './variants';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
+
+/** A scenario keeps about one core busy. Above four, the emulator is the limit. */
+const WORKER_COUNT = Math.min(4, availableParallelism());
 
 interface ScenarioRun {
   /** `AREA/SCENARIO/VARIANT`, which FILTER is matched against. */
   id: string;
   scenario: Scenarios[string];
-  context: ScenarioContext;
+  context: ReturnType<typeof createScenarioContext>;
 }
 
 async function listRuns(outputDirectory: string): Promise<ScenarioRun[]> {
@@ -40,14 +46,26 @@ async function runScenario({ id, scenario, context }: ScenarioRun) {
     console.error(`${id} failed:`, error);
     process.exitCode = 1;
   };
-  console.log(id);
+  const startTime = Date.now();
   try {
     await scenario(context);
   } catch (error) {
     reportFailure(error);
     await context.capture(`${id.split('/')[1]}-failure`).catch(reportFailure);
   }
-  await closePages().catch(reportFailure);
+  await context.closePages().catch(reportFailure);
+  console.log(`${id} (${((Date.now() - startTime) / SECOND_MS).toFixed(1)} s)`);
+}
+
+async function runInParallel(runs: ScenarioRun[]): Promise<void> {
+  // The workers share one iterator, so each run goes to the first that is free.
+  const pendingRuns = runs.values();
+  const workers = Array.from({ length: WORKER_COUNT }, async () => {
+    for (const run of pendingRuns) {
+      await runScenario(run);
+    }
+  });
+  await Promise.all(workers);
 }
 
 async function takeScreenshots(directory: string, filter: string) {
@@ -59,10 +77,9 @@ async function takeScreenshots(directory: string, filter: string) {
   if (runs.length === 0) {
     throw new Error(`No AREA/SCENARIO/VARIANT matches FILTER "${filter}".`);
   }
-  for (const run of runs) {
-    await runScenario(run);
-  }
-  await closeBrowser();
+  await runInParallel(runs);
+  // A page that failed while it opened belongs to no scenario's context.
+  await closePages().finally(closeBrowser);
   console.log(`Saved in ${outputDirectory}`);
 }
 

@@ -24,8 +24,7 @@ export interface PageOptions {
 type ErrorSource = () => Promise<string[]>;
 
 let launchedBrowser: Promise<Browser> | undefined;
-const openedPages: Page[] = [];
-const errorSources: ErrorSource[] = [];
+const errorSourcesByOpenPage = new Map<Page, ErrorSource[]>();
 
 function getBrowser(): Promise<Browser> {
   launchedBrowser ??= chromium.launch({
@@ -65,8 +64,7 @@ export async function openPage(
       errors.push(`HTTP ${response.status()} for ${response.url()}`);
     }
   });
-  openedPages.push(page);
-  addErrorSource(() => Promise.resolve(errors));
+  errorSourcesByOpenPage.set(page, [() => Promise.resolve(errors)]);
 
   page.setDefaultTimeout(TIMEOUT_MS);
   if (options.pageTime !== undefined) {
@@ -77,19 +75,31 @@ export async function openPage(
   return page;
 }
 
-export function addErrorSource(source: ErrorSource): void {
-  errorSources.push(source);
+export function addErrorSource(page: Page, source: ErrorSource): void {
+  errorSourcesByOpenPage.get(page)?.push(source);
 }
 
-/** For `afterEach`. Throws the errors that the pages had. */
-export async function closePages(): Promise<void> {
-  const errors = await Promise.all(errorSources.splice(0).map(read => read()));
-  await Promise.all(openedPages.splice(0).map(closePage));
+/** Closes `pages`, by default every open one, and then throws the errors that they had. */
+export async function closePages(
+  pages = [...errorSourcesByOpenPage.keys()],
+): Promise<void> {
+  const errors = await Promise.all(pages.map(readPageErrors));
+  await Promise.all(pages.map(closePage));
   throwPageErrors(errors.flat());
+}
+
+/** Never rejects, so that a page that has crashed is closed too. */
+async function readPageErrors(page: Page): Promise<string[]> {
+  const sources = errorSourcesByOpenPage.get(page) ?? [];
+  const errors = await Promise.all(
+    sources.map(readErrors => readErrors().catch(error => [String(error)])),
+  );
+  return errors.flat();
 }
 
 /** Leaves no Firestore listener behind in the emulator; see listener-cleanup.ts. */
 async function closePage(page: Page): Promise<void> {
+  errorSourcesByOpenPage.delete(page);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await Promise.allSettled(
     page.frames().map(frame => frame.evaluate(() => window.closeListeners())),

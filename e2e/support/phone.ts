@@ -50,7 +50,7 @@ export async function openPhone({
   );
   const controls = await connectControls(page);
   if (!allowsCrashReports) {
-    addErrorSource(async () =>
+    addErrorSource(page, async () =>
       (await controls.getState()).crashReports.map(
         ({ context, message }) => `Crash report (${context}): ${message}`,
       ),

@@ -3,6 +3,6 @@ import { closeBrowser, closePages } from './browser';
 
 /** Call it once at the top of a browser test file. */
 export function registerBrowserCleanup(): void {
-  afterEach(closePages);
+  afterEach(() => closePages());
   afterAll(() => Promise.all([closeBrowser(), closeConnections()]));
 }

@@ -4,10 +4,10 @@ import type { CallableName } from '../../domain/api/requests';
 import { EMULATOR_ADDRESSES } from '../../dev/emulators/emulator-config';
 
 /** One callable function, or every request to Auth or to Firestore. */
-export type RequestTarget = CallableName | 'auth' | 'firestore';
+type RequestTarget = CallableName | 'auth' | 'firestore';
 
 /** Ends the fault, and lets stalled requests go on. */
-export type RemoveFault = () => Promise<void>;
+type RemoveFault = () => Promise<void>;
 
 const { authPort, firestorePort } = EMULATOR_ADDRESSES;
 
