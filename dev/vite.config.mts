@@ -56,6 +56,8 @@ export default defineConfig(({ mode }) => ({
   define: { global: 'globalThis', __DEV__: String(mode === 'development') },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  // A declared encoding stops Vite from compressing 7 MB of scripts for every page that a test opens.
+  preview: { headers: { 'Content-Encoding': 'identity' } },
   build: {
     outDir: '../.cache/preview',
     emptyOutDir: true,

@@ -39,11 +39,12 @@ test('the desk presses an action of the notification', async () => {
 
 test('the desk restarts a killed app that was tracking', async () => {
   const { desk, phone } = await openTrackingDesk();
-  const switchBeforeKill = await phone.getByRole('switch').elementHandle();
+  const notification = desk.getByText('Location sharing on for work');
+  const notificationBeforeKill = await notification.elementHandle();
 
   await desk.getByRole('button', { name: 'Kill the app' }).click();
-  await switchBeforeKill?.waitForElementState('hidden');
+  await notificationBeforeKill?.waitForElementState('hidden');
 
-  await desk.getByText('Location sharing on for work').waitFor();
+  await notification.waitFor();
   expect(await phone.getByRole('switch').isChecked()).toBe(true);
 });

@@ -25,11 +25,13 @@ test('going offline aborts the connection of an open listener', async () => {
   await page.getByText('Invite your first team member').waitFor();
 
   const [request] = await Promise.all([
-    page.waitForEvent('requestfailed'),
+    page.waitForEvent('requestfailed', failedRequest =>
+      failedRequest.url().includes('/Listen/channel'),
+    ),
     controls.setOnline(false),
   ]);
 
-  expect(request.url()).toContain('/Listen/channel');
+  expect(request.failure()?.errorText).toBe('net::ERR_ABORTED');
 });
 
 test('a killed app starts again with the same person signed in', async () => {
