@@ -4,9 +4,9 @@ export const TEAM_NAMES = ['Installations', 'Maintenance'] as const;
  * What a person does on the day of seeding: `rounds` is mostly on the road,
  * `siteWork` mostly at a site, and `leavesEarly` stops sharing before noon.
  */
-export type Routine = 'rounds' | 'siteWork' | 'leavesEarly' | 'noConsent';
+type Routine = 'rounds' | 'siteWork' | 'leavesEarly' | 'noConsent';
 
-export interface DemoPerson {
+interface DemoPerson {
   name: string;
   longName: string;
   teamName: (typeof TEAM_NAMES)[number];

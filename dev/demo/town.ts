@@ -37,7 +37,7 @@ export interface TownFeature extends TownProperties {
 }
 
 /** The made-up town of demo-town.geojson. */
-export interface Town {
+interface Town {
   getFeatures: (kind: TownFeatureKind) => TownFeature[];
   getSite: (name: SiteName) => Coordinate;
   /** The street route between two sites. */

@@ -9,11 +9,11 @@ import type { User } from '../../domain/schemas/user';
 import { summarizeDay } from '../../domain/summary/summarize-day';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
 import type { Shift } from '../../domain/time/shift';
-import { readGeofenceVersions } from '../../functions/src/geofences/geofence-index';
 import { getPointCollection } from '../../functions/src/ingestion/location-collections';
 import { getCollection } from '../../functions/src/platform/collections';
 import { readDocuments } from '../../functions/src/platform/read-documents';
 import { connectServer } from '../emulators/emulator-clients';
+import { readVersions } from '../fixtures/geofence-versions';
 import { startEmulatorPhone } from '../simulation/emulator-phone';
 import type { TraceFix } from './read-trace';
 
@@ -28,7 +28,9 @@ interface Replay {
 }
 
 /** A receiver can report a time that is years off, so the trace's day is that of its median. */
-function isNearMedian(fixes: TraceFix[]): (fix: TraceFix) => boolean {
+function createPlausibleTimeCheck(
+  fixes: TraceFix[],
+): (fix: TraceFix) => boolean {
   const times = fixes
     .map(fix => fix.ts)
     .sort((first, second) => first - second);
@@ -43,7 +45,7 @@ export async function playTrace({
   fixes,
   fixDelayMs,
 }: Replay): Promise<void> {
-  const hasPlausibleTime = isNearMedian(fixes);
+  const hasPlausibleTime = createPlausibleTimeCheck(fixes);
   const offsetMs = shift.start - (fixes.find(hasPlausibleTime)?.ts ?? 0);
   const phone = await startEmulatorPhone(employee, {
     startTime: shift.start,
@@ -86,14 +88,8 @@ export async function compareAttendance(
   { stationaryMin }: Settings,
 ): Promise<DayComparison> {
   const { firestore } = connectServer();
-  const scope = { firestore, orgId };
-  const points = await readDocuments(
-    scope,
-    getPointCollection(firestore, userId),
-  );
-  const geofences = await firestore.runTransaction(transaction =>
-    readGeofenceVersions({ ...scope, transaction }),
-  );
+  const points = await readDocuments({}, getPointCollection(firestore, userId));
+  const geofences = await readVersions(firestore, orgId);
   const attendance = await getCollection(firestore, 'Attendance')
     .doc(getAttendanceId(userId, workDate))
     .get();

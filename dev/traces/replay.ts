@@ -4,7 +4,6 @@ import { deepStrictEqual } from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
-import { parseArgs } from 'node:util';
 import type { User } from '../../domain/schemas/user';
 import { addDays } from '../../domain/time/calendar-date';
 import type { Shift } from '../../domain/time/shift';
@@ -53,12 +52,12 @@ async function addReplayEmployee(
   return employee;
 }
 
-async function replay(tracePath: string, emailTag?: string): Promise<void> {
+async function replayTrace(tracePath: string): Promise<void> {
   const fixes = readTrace(new TextDecoder().decode(readFileSync(tracePath)));
   if (!(await isPortInUse(EMULATOR_ADDRESSES.firestorePort))) {
     throw new Error('The emulators are not running. Start `npm run dev` first');
   }
-  const demo = await prepareDemo({ emailTag });
+  const demo = await prepareDemo();
   const shift = findLastFinishedShift(demo);
   const name = `Replay of ${basename(tracePath, '.csv').slice(0, 60)}`;
   const employee = await addReplayEmployee(demo, name, shift.start);
@@ -88,16 +87,12 @@ async function replay(tracePath: string, emailTag?: string): Promise<void> {
   );
 }
 
-const { values, positionals } = parseArgs({
-  options: { 'email-tag': { type: 'string' } },
-  allowPositionals: true,
-});
-const [tracePath] = positionals;
+const [tracePath] = process.argv.slice(2);
 if (tracePath === undefined) {
-  console.error('Usage: npm run replay -- TRACE.csv [--email-tag DEMO_COPY]');
+  console.error('Usage: npm run replay -- TRACE.csv');
   process.exit(2);
 }
-replay(tracePath, values['email-tag'])
+replayTrace(tracePath)
   .catch((error: Error) => {
     console.error(`${tracePath}: ${error.message}`);
     process.exitCode = 1;
