@@ -1,8 +1,13 @@
 import { createContext, useContext } from 'react';
 import { useAsyncAction, type AsyncAction } from './use-async-action';
 
+export interface Toast {
+  message: string;
+  tone: 'accent' | 'warning' | 'danger';
+}
+
 export interface ToastControls {
-  showToast: (message: string, tone?: 'accent' | 'warning' | 'danger') => void;
+  showToast: (message: string, tone?: Toast['tone']) => void;
   /** `error` is an `ErrorReason`, a `Failure` or a thrown value. */
   showError: (error: unknown) => void;
 }

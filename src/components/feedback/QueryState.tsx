@@ -4,24 +4,17 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { JSX, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Query } from '../../hooks/combine-queries';
+import { getQueryView } from '../../hooks/query-view';
 import { useErrorText } from '../../hooks/use-error-text';
 import { SPACING } from '../../themes/tokens';
 import { PillButton } from '../buttons/PillButton';
-import { getFailureKind } from '../../services/firebase/connection-reason';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 
-/** The part of an RTK Query hook's result that decides what to show. */
-export interface QueryResult<Data> {
-  currentData?: Data;
-  error?: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
-}
-
 interface QueryStateProps<Data> {
-  query: QueryResult<Data>;
+  query: Query<Data>;
   skeletonHeights?: readonly number[];
   /** Pads the skeleton and the error notice, when the parent has no gutters. */
   hasGutters?: boolean;
@@ -43,49 +36,53 @@ export function QueryState<Data>({
 }: QueryStateProps<Data>): JSX.Element {
   const { t } = useTranslation('common');
   const getErrorText = useErrorText();
-  const { currentData, error, isFetching, refetch } = query;
-  const kind = error === undefined || isFetching ? null : getFailureKind(error);
+  const view = getQueryView(query);
 
-  if (kind === 'forbidden' || (kind !== null && currentData === undefined)) {
-    return (
-      <EmptyState
-        {...FAILURE_APPEARANCES[kind]}
-        title={t(`failure.${kind}`)}
-        message={getErrorText(error)}
-      >
-        {kind !== 'forbidden' && (
-          <PillButton
-            variant="secondary"
-            label={t('retry')}
-            onPress={refetch}
-          />
-        )}
-      </EmptyState>
-    );
-  }
-  if (currentData === undefined) {
-    return (
-      <View style={hasGutters && styles.gutters}>
-        <Skeleton heights={skeletonHeights} />
-      </View>
-    );
-  }
-  return (
-    <>
-      {kind !== null && (
+  switch (view.type) {
+    case 'loading':
+      return (
         <View style={hasGutters && styles.gutters}>
-          <Notice
-            {...FAILURE_APPEARANCES[kind]}
-            message={t('failure.outdated')}
-            action={
-              <PillButton variant="link" label={t('retry')} onPress={refetch} />
-            }
-          />
+          <Skeleton heights={skeletonHeights} />
         </View>
-      )}
-      {children(currentData)}
-    </>
-  );
+      );
+    case 'failure':
+      return (
+        <EmptyState
+          {...FAILURE_APPEARANCES[view.kind]}
+          title={t(`failure.${view.kind}`)}
+          message={getErrorText(query.error)}
+        >
+          {view.canRetry && (
+            <PillButton
+              variant="secondary"
+              label={t('retry')}
+              onPress={query.refetch}
+            />
+          )}
+        </EmptyState>
+      );
+    case 'data':
+      return (
+        <>
+          {view.refreshFailure !== null && (
+            <View style={hasGutters && styles.gutters}>
+              <Notice
+                {...FAILURE_APPEARANCES[view.refreshFailure]}
+                message={t('failure.outdated')}
+                action={
+                  <PillButton
+                    variant="link"
+                    label={t('retry')}
+                    onPress={query.refetch}
+                  />
+                }
+              />
+            </View>
+          )}
+          {children(view.data)}
+        </>
+      );
+  }
 }
 
 const styles = StyleSheet.create({
