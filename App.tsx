@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
-import { CrashFallback } from './src/components/feedback/CrashFallback';
+import { CrashScreen } from './src/screens/failure/CrashScreen';
 import { ToastProvider } from './src/components/feedback/ToastProvider';
 import {
   PlatformViewsContext,
@@ -54,7 +54,7 @@ function ThemedScreens(): React.JSX.Element {
   return (
     <ThemeProvider preference={themePreference}>
       <ErrorBoundary
-        FallbackComponent={CrashFallback}
+        FallbackComponent={CrashScreen}
         onError={handleRenderError}
       >
         <ToastProvider>

@@ -84,6 +84,7 @@ test('without consent and offline, clocking in and out by hand becomes manual at
   await waitForText(page, 'Clock out');
   await controls.advanceTo(getShiftTime('15:00'));
   await pressButton(page, 'Clock out');
+  await pressSheetButton(page, 'Clock out');
   await page.getByRole('group', { name: 'Clock-out 15:00' }).waitFor();
   await controls.setOnline(true);
 

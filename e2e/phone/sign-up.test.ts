@@ -115,6 +115,18 @@ test('an expired code shows the spec’s message', async () => {
   );
 });
 
+test('a press on the first cell of the invite code leaves the caret at the end', async () => {
+  const { page } = await openPhone();
+  await pressButton(page, 'Join with invite code');
+  const input = page.getByRole('textbox', { name: 'Invite code' });
+  await input.fill('K7MQ4XTD');
+
+  await input.click({ position: { x: 20, y: 29 } });
+  await page.keyboard.press('Backspace');
+
+  expect(await input.inputValue()).toBe('K7MQ4XT');
+});
+
 test('leaving a filled form asks first, and keeps the text on "Keep editing"', async () => {
   const { page } = await openPhone();
   await fillOrganisation(page, 'Larkfield Surveys');

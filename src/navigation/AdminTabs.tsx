@@ -1,13 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useFocusEffect } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import MapIcon from 'lucide-react-native/icons/map';
 import Radar from 'lucide-react-native/icons/radar';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback, useState, type JSX } from 'react';
+import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import { DiscardChangesSheet } from '../components/sheets/DiscardChangesSheet';
 import { useReviewItems } from '../hooks/use-review-items';
 import { GeofencesScreen } from '../screens/geofences/GeofencesScreen';
@@ -19,6 +17,7 @@ import { AdminTabBar } from './AdminTabBar';
 import { createTabIcon } from './create-tab-icon';
 import type { AdminTabParams, StackScreenProps } from './route-params';
 import { NO_HEADER } from './stack';
+import { useBackPress } from './use-back-press';
 
 type TabName = keyof AdminTabParams;
 
@@ -48,20 +47,7 @@ export function AdminTabs({
   const [settingsFormKey, setSettingsFormKey] = useState(0);
   const [blockedTab, setBlockedTab] = useState<TabName | null>(null);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (hasUnsavedSettings) {
-        const subscription = BackHandler.addEventListener(
-          'hardwareBackPress',
-          () => {
-            setBlockedTab('LiveMap');
-            return true;
-          },
-        );
-        return () => subscription.remove();
-      }
-    }, [hasUnsavedSettings]),
-  );
+  useBackPress(() => setBlockedTab('LiveMap'), hasUnsavedSettings);
 
   function discardSettings(): void {
     setSettingsFormKey(settingsFormKey + 1);

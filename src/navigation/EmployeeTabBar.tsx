@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { TrackingToggle } from '../screens/home/TrackingToggle';
-import { SIZES } from '../themes/tokens';
+import { SIZES, SPACING } from '../themes/tokens';
 import { useTheme } from '../themes/use-theme';
 import { TAB_ITEM_HEIGHT, TabItem } from './TabItem';
 
@@ -67,7 +67,11 @@ const styles = StyleSheet.create({
     paddingTop: SIZES.toggleOverhang,
     pointerEvents: 'box-none',
   },
-  bar: { flexDirection: 'row', gap: NOTCH_RADIUS * 2 },
+  bar: {
+    flexDirection: 'row',
+    gap: SIZES.toggle,
+    paddingHorizontal: SPACING.xs,
+  },
   side: { flex: 1, flexDirection: 'row' },
   toggle: { position: 'absolute', top: 0, alignSelf: 'center' },
 });

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { JSX } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { CountBadge } from '../components/badges/CountBadge';
 import { Touchable } from '../components/buttons/Touchable';
 import { Typography } from '../components/text/Typography';
@@ -10,6 +10,9 @@ import { useTheme } from '../themes/use-theme';
 export const TAB_ITEM_HEIGHT = 56;
 
 const NARROW_WINDOW_WIDTH = 360;
+
+/** As in React Navigation's own tab bar: iOS has no trait for the `tab` role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabItemProps extends BottomTabBarProps {
   route: BottomTabBarProps['state']['routes'][number];
@@ -44,7 +47,7 @@ export function TabItem({
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isFocused}
       aria-label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
       onPress={selectTab}

@@ -1,15 +1,16 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getInitials } from '../../../domain/initials';
+import type { LiveState } from '../../../domain/live/live-person';
 import { RADII, SIZES, THEMES } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
 import { Typography } from '../text/Typography';
 import { IconCircle } from './IconCircle';
-import { MOTION_APPEARANCES, type MotionStatus } from './motion-status';
+import { MOTION_APPEARANCES } from './motion-status';
 
 interface AvatarProps {
   name: string;
-  status?: MotionStatus;
+  status?: LiveState;
   size?: number;
   /** Adds the status symbol, which overhangs the lower right corner by 4 pt. */
   hasStatusIcon?: boolean;

@@ -84,10 +84,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg + SPACING.xs,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
   },
-  compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.lg },
+  compact: { minHeight: SIZES.touchTarget },
   disabled: { opacity: OPACITY.disabled },
 });

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { JSX } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type JSX } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useErrorText } from '../../hooks/use-error-text';
 import { useTheme } from '../../themes/use-theme';
 import { Row } from '../layout/Stack';
@@ -14,14 +14,24 @@ interface InlineErrorProps {
 export function InlineError({ error }: InlineErrorProps): JSX.Element | null {
   const { colors } = useTheme();
   const getErrorText = useErrorText();
-  if (error === undefined || error === null) {
+  const text =
+    error === undefined || error === null ? null : getErrorText(error);
+
+  // iOS has no live regions, and the `alert` role alone is silent there.
+  useEffect(() => {
+    if (text !== null) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text]);
+
+  if (text === null) {
     return null;
   }
   return (
-    <Row role="alert" aria-live="polite" gap="sm">
+    <Row role="alert" gap="sm">
       <CircleAlert size={16} color={colors.danger} />
       <Typography variant="secondary" color="danger" style={styles.text}>
-        {getErrorText(error)}
+        {text}
       </Typography>
     </Row>
   );

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type JSX, type ReactNode } from 'react';
 import { PillButton } from '../buttons/PillButton';
 import { InlineError } from '../feedback/InlineError';
-import { useFormSubmit } from '../../hooks/use-form-submit';
+import type { FormSubmit } from '../../hooks/use-form-submit';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { ModalSheet } from './ModalSheet';
 
@@ -11,7 +11,7 @@ interface FormSheetProps {
   subtitle?: string;
   icon?: LucideIcon;
   submitLabel: string;
-  submission: ReturnType<typeof useFormSubmit>;
+  submission: FormSubmit;
   hasChanges: boolean;
   onClose: () => void;
   children: ReactNode;

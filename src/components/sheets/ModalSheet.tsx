@@ -9,6 +9,7 @@ import {
   type SetStateAction,
 } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -34,6 +35,7 @@ function SheetLayer({ panel, isCovered }: SheetLayerProps): JSX.Element {
   return (
     <View
       aria-hidden={isCovered}
+      onAccessibilityEscape={panel.onClose}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
@@ -84,6 +86,10 @@ interface NestedSheetProps {
 
 function NestedSheet({ panel, setLayers }: NestedSheetProps): null {
   const id = useId();
+
+  // A KeyboardAvoidingView ignores a keyboard that was open before it mounted,
+  // so this sheet would lie under the keyboard of the form that opened it.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useLayoutEffect(() => {
     setLayers(layers => new Map(layers).set(id, panel));

@@ -72,3 +72,12 @@ test('a retry after a keychain failure opens the app', async () => {
 
   expect(await screen.findByText('Signed in')).toBeTruthy();
 });
+
+test('a retry that fails too says what to do next', async () => {
+  renderAfterKeychainFailure();
+  jest.mocked(createNativeDevice).mockRejectedValueOnce(new Error('locked'));
+
+  fireEvent.press(await screen.findByRole('button'));
+
+  expect(await screen.findByText(/Restart your phone/)).toBeTruthy();
+});

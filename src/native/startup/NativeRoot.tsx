@@ -1,9 +1,11 @@
 import { useEffect, useState, type JSX } from 'react';
 import { App } from '../../../App';
 import type { AppRuntime } from '../../runtime/app-runtime';
+import { StartupFailureScreen } from '../../screens/failure/StartupFailureScreen';
+import { localeReader } from '../locale-reader';
+import { hideSplashScreen } from '../splash-screen';
 import { nativeViews } from '../views/native-views';
 import type { LoadRuntime } from './runtime-loader';
-import { StartupFailureScreen } from './StartupFailureScreen';
 
 interface NativeRootProps {
   loadRuntime: LoadRuntime;
@@ -19,11 +21,20 @@ export function NativeRoot({
     void loadRuntime().then(setRuntime);
   }, [loadRuntime]);
 
+  useEffect(() => {
+    if (runtime === null) {
+      void hideSplashScreen();
+    }
+  }, [runtime]);
+
   if (runtime === undefined) {
     return null;
   }
   return runtime === null ? (
-    <StartupFailureScreen onRetry={() => void loadRuntime().then(setRuntime)} />
+    <StartupFailureScreen
+      languageTags={localeReader.getLanguageTags()}
+      onRetry={() => loadRuntime().then(setRuntime)}
+    />
   ) : (
     <App runtime={runtime} views={nativeViews} />
   );

@@ -15,7 +15,10 @@ export function SignOutRow(): JSX.Element {
   const { role } = useProfile().user;
   const sync = useStoreSelector(state => state.services.tracking?.sync);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { pendingPointCount = 0, pendingRecordCount = 0 } = sync ?? {};
+  const unsentPointCount =
+    (sync?.pendingPointCount ?? 0) + (sync?.rejection?.pointCount ?? 0);
+  const unsentRecordCount =
+    (sync?.pendingRecordCount ?? 0) + (sync?.rejection?.recordCount ?? 0);
 
   async function signOut(): Promise<void> {
     await tracking.prepareSignOut();
@@ -38,13 +41,13 @@ export function SignOutRow(): JSX.Element {
         onConfirm={signOut}
         onClose={() => setIsConfirming(false)}
       >
-        {pendingPointCount + pendingRecordCount > 0 && (
+        {unsentPointCount + unsentRecordCount > 0 && (
           <Notice
             tone="warning"
             icon={CloudUpload}
             message={
-              pendingPointCount > 0
-                ? t('signOut.unsentPoints', { count: pendingPointCount })
+              unsentPointCount > 0
+                ? t('signOut.unsentPoints', { count: unsentPointCount })
                 : t('signOut.unsentRecords')
             }
           />

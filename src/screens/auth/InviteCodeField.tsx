@@ -12,6 +12,14 @@ import { inputStyles } from '../../components/inputs/input-styles';
 import { InviteCodeCells } from '../../components/inputs/InviteCodeCells';
 import { Section } from '../../components/layout/Section';
 
+/** A whole code that is pasted after `previousCode` replaces it. */
+function getEditedCode(previousCode: string, text: string): string {
+  const characters = normalizeInviteCode(text);
+  return characters.length === previousCode.length + INVITE_CODE_LENGTH
+    ? characters.slice(previousCode.length)
+    : characters.slice(0, INVITE_CODE_LENGTH);
+}
+
 interface InviteCodeFieldProps {
   onSubmitEditing: () => void;
 }
@@ -47,9 +55,7 @@ export function InviteCodeField({
           autoCorrect={false}
           caretHidden
           value={value}
-          onChangeText={text =>
-            onChange(normalizeInviteCode(text).slice(0, INVITE_CODE_LENGTH))
-          }
+          onChangeText={text => onChange(getEditedCode(value, text))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           onSubmitEditing={onSubmitEditing}
@@ -63,5 +69,6 @@ export function InviteCodeField({
 
 const styles = StyleSheet.create({
   // iOS ignores touches on a view whose opacity is 0.01 or less.
-  input: { color: 'transparent', opacity: 0.02 },
+  // The small font puts the hidden caret at the end, wherever a press lands.
+  input: { color: 'transparent', opacity: 0.02, fontSize: 1 },
 });

@@ -10,6 +10,7 @@ import { Column } from '../../components/layout/Stack';
 import { Typography } from '../../components/text/Typography';
 import { useProfile } from '../../hooks/use-profile';
 import { useTracking } from '../../hooks/use-tracking';
+import { useBackPress } from '../../navigation/use-back-press';
 import { hasUngrantedPermission } from '../permissions/permission-checks';
 import { ConsentArtwork } from './ConsentArtwork';
 import { TermChanges } from './TermChanges';
@@ -29,6 +30,9 @@ export function ConsentScreen({ onAgree }: ConsentScreenProps): JSX.Element {
   const agreement = useAsyncAction(onAgree, setError);
   const terms = getCurrentTerms(settings, user);
   const promptStatus = consentStatus === 'given' ? 'missing' : consentStatus;
+
+  // This is the only screen of the stack, so Back would close the app.
+  useBackPress(dismissPrompt);
 
   return (
     <ScrollScreen

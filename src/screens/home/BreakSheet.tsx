@@ -9,6 +9,7 @@ import { ModalSheet } from '../../components/sheets/ModalSheet';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useNow } from '../../hooks/use-now';
 import { useRuntime } from '../../hooks/use-runtime';
+import { useTracking } from '../../hooks/use-tracking';
 import { BREAK_DURATIONS_MIN } from '../../services/tracking/tracking-contract';
 
 interface BreakSheetProps {
@@ -23,6 +24,7 @@ export function BreakSheet({
   const { t } = useTranslation('home');
   const { tracking } = useRuntime();
   const { formatTime } = useFormatters();
+  const shiftEnd = useTracking().currentShift?.end ?? Infinity;
   const now = useNow();
   const { run: startBreak } = useToastAction(tracking.startBreak);
 
@@ -40,7 +42,7 @@ export function BreakSheet({
             key={minutes}
             title={t('break.duration', { minutes })}
             value={t('break.until', {
-              time: formatTime(now + minutes * MINUTE_MS),
+              time: formatTime(Math.min(now + minutes * MINUTE_MS, shiftEnd)),
             })}
             onPress={() => {
               onClose();

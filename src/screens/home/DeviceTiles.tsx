@@ -6,6 +6,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { toLocalDate } from '../../../domain/time/time-zone';
 import { Card } from '../../components/cards/Card';
 import { Row } from '../../components/layout/Stack';
 import {
@@ -13,6 +14,8 @@ import {
   Typography,
 } from '../../components/text/Typography';
 import { useFormatters } from '../../hooks/use-formatters';
+import { useToday } from '../../hooks/use-now';
+import { useProfile } from '../../hooks/use-profile';
 import { useTracking } from '../../hooks/use-tracking';
 import { RADII, SPACING } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
@@ -45,6 +48,8 @@ function Tile({ icon: Icon, label, value, detail }: TileProps): JSX.Element {
       </Row>
       <Typography
         variant="title"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         color={value === null ? 'textSecondary' : 'textPrimary'}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
@@ -64,12 +69,24 @@ function Tile({ icon: Icon, label, value, detail }: TileProps): JSX.Element {
 export function DeviceTiles(): JSX.Element {
   const { t } = useTranslation('home');
   const { battery, lastFix, sync } = useTracking();
-  const { formatTime, formatNumber } = useFormatters();
+  const { timeZone } = useProfile().organisation;
+  const today = useToday();
+  const { formatTime, formatDate, formatNumber } = useFormatters();
   const chargeKey = battery?.isCharging
     ? 'tiles.charging'
     : 'tiles.notCharging';
   const syncedKey = sync.rejection ? 'tiles.someRefused' : 'tiles.synced';
   const hasPending = sync.pendingPointCount + sync.pendingRecordCount > 0;
+
+  function describeLastFix(): string {
+    if (lastFix === null) {
+      return t('tiles.noFix');
+    }
+    const date = toLocalDate(lastFix.ts, timeZone);
+    return date === today
+      ? t('tiles.accuracy', { metres: formatNumber(lastFix.accuracyM) })
+      : formatDate(date, 'short');
+  }
 
   return (
     <Row gap="sm" style={styles.tiles}>
@@ -83,11 +100,7 @@ export function DeviceTiles(): JSX.Element {
         icon={LocateFixed}
         label={t('tiles.lastFix')}
         value={lastFix && formatTime(lastFix.ts)}
-        detail={
-          lastFix
-            ? t('tiles.accuracy', { metres: formatNumber(lastFix.accuracyM) })
-            : t('tiles.noFix')
-        }
+        detail={describeLastFix()}
       />
       <Tile
         icon={CloudUpload}

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getFirstName } from '../../../domain/first-name';
 import { toLocalTime } from '../../../domain/time/time-zone';
 import { Avatar } from '../../components/badges/Avatar';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Touchable } from '../../components/buttons/Touchable';
 import { MapHeader } from '../../components/maps/MapHeader';
-import { TextBlock } from '../../components/text/TextBlock';
+import { Typography } from '../../components/text/Typography';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useNow } from '../../hooks/use-now';
 import { useProfile } from '../../hooks/use-profile';
@@ -33,7 +35,6 @@ export function GreetingHeader({ hasRoute }: GreetingHeaderProps): JSX.Element {
   const { formatDateOf } = useFormatters();
   const now = useNow();
   const dayPart = getDayPart(toLocalTime(now, organisation.timeZone));
-  const [firstName] = user.name.split(' ');
 
   return (
     <MapHeader>
@@ -47,13 +48,20 @@ export function GreetingHeader({ hasRoute }: GreetingHeaderProps): JSX.Element {
           hasStatusIcon={false}
         />
       </Touchable>
-      <TextBlock
-        isHeading
-        variant="heading"
-        title={t(`greeting.${dayPart}`, { name: firstName })}
-        subtitle={formatDateOf(now, 'long')}
-        numberOfLines={1}
-      />
+      <View style={styles.text}>
+        <Typography
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
+        >
+          {t(`greeting.${dayPart}`, { name: getFirstName(user.name) })}
+        </Typography>
+        <Typography variant="secondary" color="textSecondary" numberOfLines={1}>
+          {formatDateOf(now, 'long')}
+        </Typography>
+      </View>
       {hasRoute && (
         <IconButton
           variant="map"
@@ -70,3 +78,5 @@ export function GreetingHeader({ hasRoute }: GreetingHeaderProps): JSX.Element {
     </MapHeader>
   );
 }
+
+const styles = StyleSheet.create({ text: { flex: 1, gap: 2 } });

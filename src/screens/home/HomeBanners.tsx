@@ -57,7 +57,9 @@ export function HomeBanners(): JSX.Element {
           />
         </Banner>
       )}
-      {!isOnline && <Notice icon={CloudOff} message={t('banners.offline')} />}
+      {!isOnline && !sync.isQueueFull && (
+        <Notice icon={CloudOff} message={t('banners.offline')} />
+      )}
       {isToggleOn && blocker === null && !permissions.batteryUnrestricted && (
         <Notice
           tone="warning"

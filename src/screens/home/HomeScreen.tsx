@@ -9,7 +9,7 @@ import { Row } from '../../components/layout/Stack';
 import { SPACING } from '../../themes/tokens';
 import { DeviceTiles } from './DeviceTiles';
 import { HomeBanners } from './HomeBanners';
-import { HomeLink } from './HomeLink';
+import { HomeButton } from './HomeButton';
 import { StatusCard } from './StatusCard';
 import { TodayCard } from './TodayCard';
 import { MAP_OVERLAP, TodayMap } from './TodayMap';
@@ -26,7 +26,7 @@ export function HomeScreen(): JSX.Element {
       <TodayCard />
       <WorkActions />
       <Row isWrapping gap="sm">
-        <HomeLink
+        <HomeButton
           hasChevron
           icon={RouteIcon}
           label={t('links.history')}
@@ -34,7 +34,7 @@ export function HomeScreen(): JSX.Element {
             navigation.navigate('EmployeeTabs', { screen: 'History' })
           }
         />
-        <HomeLink
+        <HomeButton
           hasChevron
           icon={ShieldCheck}
           label={t('links.consent')}

@@ -67,7 +67,7 @@ export function TodayCard(): JSX.Element {
     organisation.timeZone,
   );
   const serverInputs = attendance.currentData?.[0]?.inputs;
-  const { clockIn, clockOut, distanceKm, coveredMs, source } =
+  const { clockIn, clockOut, distanceKm, coveredMs, source, isClockedIn } =
     deriveTodayFigures({ shift, serverInputs, route, timeEntries }, now);
 
   function getSummary(): string {
@@ -100,7 +100,7 @@ export function TodayCard(): JSX.Element {
         <LabelledFigure
           label={t('today.clockOut')}
           value={
-            clockOut === null || isAtWork(snapshot)
+            clockOut === null || isClockedIn || isAtWork(snapshot)
               ? undefined
               : formatTime(clockOut)
           }

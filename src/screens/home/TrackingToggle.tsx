@@ -39,7 +39,7 @@ export function TrackingToggle(): JSX.Element {
       showToast(t('toggle.needsConsent'), 'warning');
       showPrompt();
     } else if (blocker === null) {
-      showToast(t('banners.queueFull.message'), 'warning');
+      showToast(t('toggle.queueFull'), 'warning');
     } else {
       navigation.navigate('TrackingHealth');
     }

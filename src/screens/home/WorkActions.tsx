@@ -10,8 +10,10 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useTracking } from '../../hooks/use-tracking';
 import { BreakSheet } from './BreakSheet';
-import { HomeLink } from './HomeLink';
+import { HomeButton } from './HomeButton';
 import { isAtWork, isClockedInByHand } from './work-status';
+
+type SheetName = 'clockOut' | 'break' | 'dayOff';
 
 /** The actions that apply right now. */
 export function WorkActions(): JSX.Element | null {
@@ -19,13 +21,19 @@ export function WorkActions(): JSX.Element | null {
   const { tracking, device } = useRuntime();
   const snapshot = useTracking();
   const { showToast } = useToast();
-  const [openSheet, setOpenSheet] = useState<'break' | 'dayOff' | null>(null);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const clockIn = useToastAction(() =>
     tracking.clockIn().then(() => showToast(t('actions.clockedIn'))),
   );
-  const clockOut = useToastAction(() =>
-    tracking.clockOut().then(() => showToast(t('actions.clockedOut'))),
-  );
+
+  async function clockOut(): Promise<void> {
+    await tracking.clockOut();
+    showToast(t('actions.clockedOut'));
+  }
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+  }
 
   const { currentShift, nextShift, workDate, suspension, isToggleOn } =
     snapshot;
@@ -43,37 +51,44 @@ export function WorkActions(): JSX.Element | null {
   return (
     <Row isWrapping gap="sm">
       {canClockIn && (
-        <HomeLink
+        <HomeButton
           icon={LogIn}
           label={t('actions.clockIn')}
           onPress={clockIn.run}
         />
       )}
       {canClockOut && (
-        <HomeLink
+        <HomeButton
           icon={LogOut}
           label={t('actions.clockOut')}
-          onPress={clockOut.run}
+          onPress={() => setOpenSheet('clockOut')}
         />
       )}
       {canTakeBreak && (
-        <HomeLink
+        <HomeButton
           icon={Coffee}
           label={t('actions.break')}
           onPress={() => setOpenSheet('break')}
         />
       )}
       {canTakeDayOff && (
-        <HomeLink
+        <HomeButton
           icon={CalendarOff}
           label={t('actions.dayOff')}
           onPress={() => setOpenSheet('dayOff')}
         />
       )}
-      <BreakSheet
-        isVisible={openSheet === 'break'}
-        onClose={() => setOpenSheet(null)}
+      {/* "Clock out" takes the place of "Clock in", so a double press would reach it. */}
+      <ConfirmSheet
+        isVisible={openSheet === 'clockOut'}
+        icon={LogOut}
+        title={t('clockOut.question')}
+        message={t('clockOut.message')}
+        confirmLabel={t('actions.clockOut')}
+        onConfirm={clockOut}
+        onClose={closeSheet}
       />
+      <BreakSheet isVisible={openSheet === 'break'} onClose={closeSheet} />
       <ConfirmSheet
         isVisible={openSheet === 'dayOff'}
         icon={CalendarOff}
@@ -81,7 +96,7 @@ export function WorkActions(): JSX.Element | null {
         message={t(`dayOff.${device.operatingSystem}`)}
         confirmLabel={t('dayOff.confirm')}
         onConfirm={tracking.startDayOff}
-        onClose={() => setOpenSheet(null)}
+        onClose={closeSheet}
       />
     </Row>
   );

@@ -120,3 +120,13 @@ test('an unsent break is left out of the covered time', () => {
 
   expect(deriveAtNoon({ route, timeEntries }).coveredMs).toBe(2 * HOUR_MS);
 });
+
+test('an entry that another phone left open has no clock-out yet', () => {
+  const manualEntries = [{ start: parseTime('09:00'), end: null }];
+
+  const figures = deriveAtNoon({
+    serverInputs: { ...emptyInputs, manualEntries },
+  });
+
+  expect(figures.isClockedIn).toBe(true);
+});

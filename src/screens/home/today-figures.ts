@@ -16,6 +16,11 @@ export interface TodaySources {
   timeEntries: readonly TimeEntry[];
 }
 
+interface TodayFigures extends AttendanceFigures {
+  /** A manual entry is open, so `clockOut` is provisional. */
+  isClockedIn: boolean;
+}
+
 function listSessionIntervals(route: RecordedRoute): Interval[] {
   return route.sessions.flatMap(points => {
     const [first] = points;
@@ -69,7 +74,7 @@ function mergeEntries<Entry extends { start: number }>(
 export function deriveTodayFigures(
   { shift, serverInputs, route, timeEntries }: TodaySources,
   now: number,
-): AttendanceFigures {
+): TodayFigures {
   const manualEntries = timeEntries
     .filter(({ kind }) => kind === 'manual')
     .map(({ startedAt, endedAt }) => ({ start: startedAt, end: endedAt }));
@@ -79,14 +84,18 @@ export function deriveTodayFigures(
       start: startedAt,
       end: endedAt ?? now,
     }));
-  return deriveFigures(
-    {
-      shift,
-      tracked: mergeTrackedDay(serverInputs?.tracked ?? null, route),
-      manualEntries: mergeEntries(serverInputs?.manualEntries, manualEntries),
-      breaks: mergeEntries(serverInputs?.breaks, breaks),
-      correction: serverInputs?.correction ?? null,
-    },
-    now,
-  );
+  const inputs = {
+    shift,
+    tracked: mergeTrackedDay(serverInputs?.tracked ?? null, route),
+    manualEntries: mergeEntries(serverInputs?.manualEntries, manualEntries),
+    breaks: mergeEntries(serverInputs?.breaks, breaks),
+    correction: serverInputs?.correction ?? null,
+  };
+  const hasCorrectedClockOut = (inputs.correction?.clockOut ?? null) !== null;
+  return {
+    ...deriveFigures(inputs, now),
+    isClockedIn:
+      !hasCorrectedClockOut &&
+      inputs.manualEntries.some(({ end }) => end === null),
+  };
 }

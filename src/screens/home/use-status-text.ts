@@ -19,7 +19,7 @@ export function useStatusText(): StatusText {
   const { operatingSystem } = useRuntime().device;
   const { timeZone } = useProfile().organisation;
   const snapshot = useTracking();
-  const { state, currentShift, stoppedAt, suspension, blocker } = snapshot;
+  const { state, currentShift, stoppedAt, suspension } = snapshot;
   const { formatTime, formatDate } = useFormatters();
   const today = useToday();
 
@@ -40,9 +40,7 @@ export function useStatusText(): StatusText {
     if (reason !== 'otherPhone' && isAtWork(snapshot)) {
       return t('status.clockedIn');
     }
-    return t(
-      `status.offReason.${reason === 'user' && blocker !== null ? 'permissionMissing' : reason}`,
-    );
+    return t(`status.offReason.${reason}`);
   }
 
   switch (state.kind) {

@@ -1,10 +1,10 @@
-import type { MotionStatus } from '../../components/badges/motion-status';
+import type { LiveState } from '../../../domain/live/live-person';
 import type {
   TrackingSnapshot,
   TrackingState,
 } from '../../services/tracking/tracking-contract';
 
-export function getMotionStatus({ kind }: TrackingState): MotionStatus {
+export function getMotionStatus({ kind }: TrackingState): LiveState {
   if (kind === 'tracking') {
     return 'moving';
   }

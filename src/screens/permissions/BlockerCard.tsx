@@ -1,9 +1,9 @@
 import Settings from 'lucide-react-native/icons/settings';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Banner } from '../../components/feedback/Banner';
+import { Column } from '../../components/layout/Stack';
 import { useToastAction } from '../../hooks/use-toast';
 import { useRuntime } from '../../hooks/use-runtime';
 import type { PermissionName } from '../../services/device/permission-gateway';
@@ -41,7 +41,7 @@ export function BlockerCard({
       title={t(`permissions.${permission}.fix`)}
       message={t(`permissions.${permission}.${operatingSystem}`)}
     >
-      <ButtonRow>
+      <Column gap="sm">
         {canPrompt && (
           <PillButton
             isCompact
@@ -53,11 +53,11 @@ export function BlockerCard({
         <PillButton
           isCompact
           variant="inverse"
-          icon={canPrompt ? undefined : Settings}
+          icon={Settings}
           label={t('permissions.openSettings')}
           onPress={openSettings}
         />
-      </ButtonRow>
+      </Column>
     </Banner>
   );
 }

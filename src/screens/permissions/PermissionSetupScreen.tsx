@@ -6,6 +6,7 @@ import { PillButton } from '../../components/buttons/PillButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useTracking } from '../../hooks/use-tracking';
+import { useBackPress } from '../../navigation/use-back-press';
 import { REQUESTABLE_PERMISSIONS } from '../../services/device/permission-gateway';
 import { BlockerCard } from './BlockerCard';
 import { PermissionList } from './PermissionList';
@@ -27,6 +28,8 @@ export function PermissionSetupScreen({
   // Granting one permission in the system settings uncovers the next prompt.
   const promptForBlocker = useEffectEvent(showPrompts);
   useEffect(() => promptForBlocker(), [blocker]);
+
+  useBackPress(onFinish);
 
   return (
     <ScrollScreen

@@ -33,7 +33,6 @@ export function TrackingHealthScreen(): JSX.Element {
   const { showPrompt } = useConsentPrompt();
   const checks: readonly PermissionName[] = CHECKS[operatingSystem];
   const failedChecks = checks.filter(name => !permissions[name]);
-  const [firstFailedCheck] = failedChecks;
 
   function renderNextStep(): JSX.Element {
     if (blocker === 'consent') {
@@ -48,8 +47,10 @@ export function TrackingHealthScreen(): JSX.Element {
         </Banner>
       );
     }
-    return firstFailedCheck ? (
-      <BlockerCard key={firstFailedCheck} permission={firstFailedCheck} />
+    // A notification can fail to show, and so block tracking, with every permission granted.
+    const permission = blocker ?? failedChecks[0];
+    return permission ? (
+      <BlockerCard key={permission} permission={permission} />
     ) : (
       <Banner
         icon={ShieldCheck}

@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { RouteView } from '../../../domain/schemas/consent';
 import { Avatar } from '../../components/badges/Avatar';
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryState } from '../../components/feedback/QueryState';
+import { ScreenEmptyState } from '../../components/feedback/ScreenEmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useBottomInset } from '../../components/layout/use-bottom-inset';
 import { Divider } from '../../components/lists/Divider';
 import { ListRow } from '../../components/lists/ListRow';
+import { replaceQueryData } from '../../hooks/combine-queries';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useGetRouteViewsQuery } from '../../redux/endpoints/privacy-endpoints';
 import { SPACING } from '../../themes/tokens';
@@ -50,7 +51,7 @@ export function RouteViewsScreen(): JSX.Element {
   function renderViews(views: RouteView[]): JSX.Element {
     if (views.length === 0) {
       return (
-        <EmptyState
+        <ScreenEmptyState
           icon={EyeOff}
           title={t('views.emptyTitle')}
           message={t('views.explanation')}
@@ -80,7 +81,7 @@ export function RouteViewsScreen(): JSX.Element {
   return (
     <Screen>
       <StackHeader title={t('views.title')} />
-      <QueryState hasGutters query={{ ...query, currentData: query.data }}>
+      <QueryState hasGutters query={replaceQueryData(query, query.data)}>
         {renderViews}
       </QueryState>
     </Screen>

@@ -7,7 +7,7 @@ import { Typography } from '../../components/text/Typography';
 import { RADII, SIZES, SPACING } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
 
-interface HomeLinkProps {
+interface HomeButtonProps {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
@@ -15,17 +15,17 @@ interface HomeLinkProps {
   hasChevron?: boolean;
 }
 
-export function HomeLink({
+export function HomeButton({
   icon: Icon,
   label,
   onPress,
   hasChevron = false,
-}: HomeLinkProps): JSX.Element {
+}: HomeButtonProps): JSX.Element {
   const { colors } = useTheme();
   return (
     <Touchable
       onPress={() => onPress()}
-      style={[styles.link, { backgroundColor: colors.surface }]}
+      style={[styles.button, { backgroundColor: colors.surface }]}
     >
       <Icon size={18} color={colors.accentText} />
       <Typography weight="medium" style={styles.label}>
@@ -38,9 +38,8 @@ export function HomeLink({
 
 const styles = StyleSheet.create({
   label: { flexGrow: 1 },
-  link: {
+  button: {
     flexGrow: 1,
-
     maxWidth: '100%',
     minHeight: SIZES.control,
     flexDirection: 'row',
