@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { App } from '../../../App';
 import type { PlatformViews } from '../../../src/components/platform-views';
+import { StartupFailureScreen } from '../../../src/screens/failure/StartupFailureScreen';
 import { StandInMapCanvas } from '../map/StandInMapCanvas';
 import { StandInMapMarker } from '../map/StandInMapMarker';
 import { StandInMapCircle, StandInMapPolyline } from '../map/StandInMapShapes';
@@ -17,15 +18,36 @@ const STAND_IN_VIEWS: PlatformViews = {
   TimePicker: StandInTimePicker,
 };
 
-export function PhoneScreen({ phone }: { phone: PreviewPhone }): ReactElement {
+interface PhoneScreenProps {
+  phone: PreviewPhone;
+  hasStorageFailure?: boolean;
+}
+
+export function PhoneScreen({
+  phone,
+  hasStorageFailure = false,
+}: PhoneScreenProps): ReactElement {
   const runtime = useObservable(phone.runtime);
+
+  function renderContent(): ReactElement {
+    if (hasStorageFailure) {
+      return (
+        <StartupFailureScreen
+          languageTags={phone.device.localeReader.getLanguageTags()}
+          onRetry={() => Promise.resolve()}
+        />
+      );
+    }
+    return runtime === null ? (
+      <p className="home-screen">Dayrounds is not running.</p>
+    ) : (
+      <App runtime={runtime} views={STAND_IN_VIEWS} />
+    );
+  }
+
   return (
     <>
-      {runtime === null ? (
-        <p className="home-screen">Dayrounds is not running.</p>
-      ) : (
-        <App runtime={runtime} views={STAND_IN_VIEWS} />
-      )}
+      {renderContent()}
       <SystemBars phone={phone} />
     </>
   );

@@ -4,7 +4,13 @@ import type { StandInOptions } from '../../stand-ins/stand-in-device';
 export const PHONE_READY_EVENT = 'phoneready';
 
 /** The stand-in options that survive JSON, which is how the page's address carries them. */
-export type PhoneOptions = Omit<StandInOptions, 'storage' | 'waitForIdle'>;
+export interface PhoneOptions extends Omit<
+  StandInOptions,
+  'storage' | 'waitForIdle'
+> {
+  /** Shows the screen of a phone whose keychain cannot be read. */
+  hasStorageFailure?: boolean;
+}
 
 export function toPhoneQuery(options: PhoneOptions): string {
   return `?options=${encodeURIComponent(JSON.stringify(options))}`;

@@ -1,5 +1,4 @@
 import type { Page } from 'playwright-core';
-import { DAY_MS } from '../../../domain/time/durations';
 import {
   getShiftTime,
   pressToggle,
@@ -97,6 +96,10 @@ export const scenarios: Scenarios = {
     await pressButton(page, 'Clock in by hand');
     await findText(page, 'Consent settings').scrollIntoViewIfNeeded();
     await context.capture('clocked-in');
+
+    await pressButton(page, 'Clock out');
+    await waitForHeading(page, 'Clock out?');
+    await context.capture('clock-out');
   },
 
   async paused(context) {
@@ -127,32 +130,11 @@ export const scenarios: Scenarios = {
     await context.capture('leave');
   },
 
-  async refused(context) {
-    const phone = await openEmployee(context, {
-      phone: {
-        startTime: getShiftTime('10:00') + 14 * DAY_MS,
-        pageTime: undefined,
-      },
-    });
-    await startTracking(phone);
-    await waitForText(phone.page, 'Try again');
-    await context.capture('refused');
-  },
-
   async 'new-phone'(context) {
     const { page } = await openEmployee(context, {
       phone: { permissions: NEW_INSTALL_PERMISSIONS },
     });
     await waitForText(page, 'Allow location');
     await context.capture('new-phone');
-  },
-
-  async spanish(context) {
-    const { page } = await openEmployee(context, {
-      phone: { language: 'es-ES' },
-    });
-    await page.getByRole('switch').click();
-    await waitForHeading(page, 'Registrando');
-    await context.capture('spanish');
   },
 };
