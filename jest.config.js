@@ -16,9 +16,7 @@ const nodeProject = {
       },
     ],
   },
-  transformIgnorePatterns: [
-    '/node_modules/(?!(supercluster|kdbush|csv-parse/dist/esm)/)',
-  ],
+  transformIgnorePatterns: ['/node_modules/(?!csv-parse/dist/esm/)'],
 };
 
 const esModulePackages = [
@@ -33,8 +31,6 @@ const esModulePackages = [
   'react-redux',
   'react-error-boundary',
   'lucide-react-native',
-  'supercluster',
-  'kdbush',
 ];
 
 module.exports = {
