@@ -145,6 +145,48 @@ test('a full organisation refuses a join and names the limit', async () => {
   await expect(join(code)).rejects.toThrow(/at most \d+ members/);
 });
 
+test('concurrent joins cannot exceed the member limit', async () => {
+  const invites = [await fixture.addInvite(), await fixture.addInvite()];
+  jest.replaceProperty(LIMITS, 'membersPerOrganisation', 2);
+
+  const outcomes = await Promise.all(
+    invites.map(({ code }) =>
+      join(code).then(
+        () => 'joined',
+        error => toFailure(error).reason,
+      ),
+    ),
+  );
+
+  expect(outcomes.sort()).toEqual(['joined', 'memberLimitReached']);
+});
+
+test('a join that is repeated after a lost response passes, and keeps its password', async () => {
+  const { code, reservedUserId } = await fixture.addInvite();
+  const account = buildAccount();
+  await join(code, account);
+
+  await join(code, { ...account, password: 'another-password' });
+
+  const { auth } = await signInClient(account);
+  expect(auth.currentUser?.uid).toBe(reservedUserId);
+});
+
+test('a join whose transaction fails finishes on retry', async () => {
+  const { code, reservedUserId } = await fixture.addInvite();
+  const account = buildAccount();
+  jest
+    .spyOn(fixture.server.firestore, 'runTransaction')
+    .mockRejectedValueOnce(new Error('interrupted'));
+  await expect(join(code, account)).rejects.toThrow('interrupted');
+
+  await join(code, account);
+
+  expect(await fixture.readUser({ id: reservedUserId })).toMatchObject({
+    email: account.email,
+  });
+});
+
 describe('an interrupted join', () => {
   test('finishes on retry', async () => {
     const { code, account, reservedUserId } = await interruptJoin();

@@ -5,7 +5,7 @@ import type { User } from '../../../domain/schemas/user';
 import { assertMemberCapacity } from '../members/member-guards';
 import { readStaffingContext, startMembership } from '../members/membership';
 import { getCollection } from '../platform/collections';
-import { readTeam } from '../platform/organisation-data';
+import { readMember, readTeam } from '../platform/organisation-data';
 import type { Server } from '../platform/server';
 import {
   createOrFindAccount,
@@ -14,17 +14,11 @@ import {
 } from './auth-accounts';
 import { buildNewUser } from './new-user';
 
-async function readValidInvite(server: Server, code: string): Promise<Invite> {
+async function readInvite(server: Server, code: string): Promise<Invite> {
   const invites = getCollection(server.firestore, 'Invite');
   const invite = (await invites.doc(code).get()).data();
   if (invite === undefined) {
     throw new DomainError('inviteNotFound', 'code');
-  }
-  if (invite.usedBy !== null) {
-    throw new DomainError('inviteUsed', 'code');
-  }
-  if (invite.expiresAt <= server.getTime()) {
-    throw new DomainError('inviteExpired', 'code');
   }
   return invite;
 }
@@ -44,6 +38,7 @@ function redeemInvite(
     }
     if (invite.usedBy === null) {
       const scope = { firestore, transaction, orgId: invite.orgId };
+      await assertMemberCapacity(scope);
       const context = await readStaffingContext(scope, server.getTime());
       const team =
         invite.teamId === null ? null : await readTeam(scope, invite.teamId);
@@ -62,7 +57,8 @@ function redeemInvite(
 
 /**
  * The invite fixes the account's id, so Auth lets one of any concurrent joins
- * create it. A later call with the same email completes an interrupted join.
+ * create it. A later call with the same email completes an interrupted join,
+ * and passes without a change after a join whose response was lost.
  */
 export async function joinWithInvite(
   server: Server,
@@ -70,7 +66,21 @@ export async function joinWithInvite(
 ): Promise<void> {
   const { auth, firestore } = server;
   const { code, name, email } = request;
-  const { orgId, reservedUserId } = await readValidInvite(server, code);
+  const { orgId, reservedUserId, usedBy, expiresAt } = await readInvite(
+    server,
+    code,
+  );
+  if (usedBy !== null) {
+    const member = await readMember({ firestore, orgId }, usedBy);
+    if (member.email !== email) {
+      throw new DomainError('inviteUsed', 'code');
+    }
+    return;
+  }
+  if (expiresAt <= server.getTime()) {
+    throw new DomainError('inviteExpired', 'code');
+  }
+  // An early check, so that a full organisation creates no account.
   await assertMemberCapacity({ firestore, orgId });
 
   const account = await createOrFindAccount(auth, reservedUserId, request);

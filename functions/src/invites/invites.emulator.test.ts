@@ -22,6 +22,7 @@ beforeEach(async () => {
   fixture = await createMembershipFixture();
 });
 
+afterEach(() => jest.restoreAllMocks());
 afterAll(closeConnections);
 
 function join(code: string): Promise<void> {
@@ -148,6 +149,15 @@ describe.each([
       reason: 'inviteNotFound',
     });
   });
+});
+
+test('a full organisation refuses an invite, and no mail is sent', async () => {
+  jest.replaceProperty(LIMITS, 'membersPerOrganisation', 1);
+
+  await expect(fixture.addInvite()).rejects.toMatchObject({
+    reason: 'memberLimitReached',
+  });
+  expect(fixture.outbox).toEqual([]);
 });
 
 describe('after 500 invites in a day', () => {

@@ -54,6 +54,7 @@ export async function reactivateEmployee(
     const member = await readMember(scope, userId);
     assertNotDeleted(member);
     if (!member.active) {
+      await assertMemberCapacity(scope);
       const context = await readStaffingContext(scope, server.getTime());
       writeMember(scope, { ...startMembership(member, context), active: true });
     }

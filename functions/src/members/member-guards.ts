@@ -11,11 +11,13 @@ function queryActiveMembers(scope: OrganisationScope): Query<User> {
   return queryMembers(scope).where('active', '==', true);
 }
 
-/** Counts outside any transaction, so that joins to one organisation do not block each other. */
+/** Call it in the transaction that adds the member, so that concurrent calls cannot exceed the limit. */
 export async function assertMemberCapacity(
   scope: OrganisationScope,
 ): Promise<void> {
-  const snapshot = await queryActiveMembers(scope).count().get();
+  const countQuery = queryActiveMembers(scope).count();
+  const snapshot = await (scope.transaction?.get(countQuery) ??
+    countQuery.get());
   if (snapshot.data().count >= LIMITS.membersPerOrganisation) {
     throw new DomainError('memberLimitReached');
   }

@@ -9,6 +9,7 @@ import {
   failAuthMethod,
   type MembershipFixture,
 } from '../../../dev/fixtures/membership-fixture';
+import { LIMITS } from '../../../domain/limits';
 import type { Role, User } from '../../../domain/schemas/user';
 import { setTeamHours } from '../teams/team-hours';
 import { deactivateEmployee, reactivateEmployee } from './activation';
@@ -240,6 +241,20 @@ describe('reactivation', () => {
       { leftAt: Date.parse('2024-03-06T12:00:00Z') },
       { joinedAt: Date.parse('2024-03-20T18:00:00Z') },
     ]);
+  });
+
+  test('of two people at once cannot exceed the member limit', async () => {
+    const formerMembers = [
+      await fixture.addMember({ active: false }),
+      await fixture.addMember({ active: false }),
+    ];
+    jest.replaceProperty(LIMITS, 'membersPerOrganisation', 3);
+
+    const results = await Promise.allSettled(formerMembers.map(reactivate));
+
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject(
+      [{ reason: { reason: 'memberLimitReached' } }],
+    );
   });
 
   test('of a deleted account is refused', async () => {
