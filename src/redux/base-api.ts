@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import {
   copyWithStructuralSharing,
   createApi,
@@ -27,7 +28,7 @@ export interface Services extends ListenerDependencies {
 
 const baseQuery = fakeBaseQuery<Failure>();
 
-type Builder = EndpointBuilder<typeof baseQuery, never, 'api'>;
+type Builder = EndpointBuilder<typeof baseQuery, 'LiveQuery', 'api'>;
 
 type Operation<Result, Argument> = (
   services: Services,
@@ -38,6 +39,7 @@ type Operation<Result, Argument> = (
 export const baseApi = createApi({
   baseQuery,
   refetchOnReconnect: true,
+  tagTypes: ['LiveQuery'],
   endpoints: () => ({}),
 });
 
@@ -72,16 +74,26 @@ export function defineCallableQuery<Name extends CallableName>(
 
 /**
  * A query that stays current while a component uses it. The SDK serves both
- * listeners from one server target, so its documents are read once.
+ * listeners from one server target, so its documents are read once. Only a
+ * refetch can set or clear the query's error, so the listener asks for one
+ * when it fails and when it recovers.
  */
 export function defineLiveQuery<Result, Argument = void>(
   build: Builder,
   watch: (scope: MemberScope, argument: Argument) => LiveSource<Result>,
-): QueryDefinition<NoInfer<Argument>, typeof baseQuery, never, Result, 'api'> {
+): QueryDefinition<
+  NoInfer<Argument>,
+  typeof baseQuery,
+  'LiveQuery',
+  Result,
+  'api'
+> {
   const readValue: Operation<Result, Argument> = (services, argument) =>
     readFirstValue(watch(getMemberScope(services), argument));
+  const tags = [{ type: 'LiveQuery' as const, id: nanoid() }];
 
   return build.query<Result, Argument>({
+    providesTags: tags,
     queryFn: (argument, { extra }) =>
       runOperation(readValue, extra as Services, argument),
 
@@ -91,15 +103,24 @@ export function defineLiveQuery<Result, Argument = void>(
       if (services.session.getValue().status !== 'signedIn') {
         return;
       }
+      const refetch = () =>
+        lifecycle.dispatch(baseApi.util.invalidateTags(tags));
       const unsubscribe = watch(getMemberScope(services), argument)(
-        value =>
-          // Unchanged documents keep their identity, so their rows do not render again.
-          lifecycle.updateCachedData(() =>
-            copyWithStructuralSharing(lifecycle.getCacheEntry().data, value),
-          ),
+        value => {
+          const { data, isError } = lifecycle.getCacheEntry();
+          if (isError) {
+            refetch();
+          } else if (data !== undefined) {
+            // Unchanged documents keep their identity, so their rows do not render again.
+            lifecycle.updateCachedData(() =>
+              copyWithStructuralSharing(data, value),
+            );
+          }
+        },
         () => {
-          // The first read reports a refusal. A later one means that the role
-          // or access changed, and the session then replaces the screen.
+          if (lifecycle.getCacheEntry().isSuccess) {
+            refetch();
+          }
         },
       );
       await lifecycle.cacheEntryRemoved;

@@ -2,12 +2,18 @@ import {
   concatSources,
   limitFirstValueDelay,
   readFirstValue,
+  restartAfterError,
 } from './live-source';
 
 function createManualSource() {
   const unsubscribe = jest.fn();
   const source = jest.fn(() => unsubscribe);
-  return { source, unsubscribe, emit: value => source.mock.calls[0][0](value) };
+  return {
+    source,
+    unsubscribe,
+    emit: value => source.mock.lastCall[0](value),
+    fail: () => source.mock.lastCall[1](new Error('denied')),
+  };
 }
 
 describe('concatSources', () => {
@@ -79,5 +85,50 @@ describe('limitFirstValueDelay', () => {
     jest.runAllTimers();
 
     expect(onError).not.toHaveBeenCalled();
+  });
+});
+
+describe('restartAfterError', () => {
+  beforeEach(() => jest.useFakeTimers({ now: 0 }));
+  afterEach(() => jest.useRealTimers());
+
+  function measureRestartDelayMs(fail: () => void): number {
+    const start = Date.now();
+    fail();
+    jest.runAllTimers();
+    return Date.now() - start;
+  }
+
+  test('doubles the delay from 1 s to 30 s', () => {
+    const { source, fail } = createManualSource();
+    restartAfterError(source)(jest.fn(), jest.fn());
+
+    const delaysMs = Array.from({ length: 7 }, () =>
+      measureRestartDelayMs(fail),
+    );
+
+    expect(delaysMs).toEqual([1, 2, 4, 8, 16, 30, 30].map(sec => sec * 1_000));
+  });
+
+  test('resets the delay after a value', () => {
+    const { source, emit, fail } = createManualSource();
+    restartAfterError(source)(jest.fn(), jest.fn());
+    measureRestartDelayMs(fail);
+
+    emit([]);
+
+    expect(measureRestartDelayMs(fail)).toBe(1_000);
+  });
+
+  test('starts no listener after the error handler has unsubscribed', () => {
+    const { source, fail } = createManualSource();
+    const unsubscribe = restartAfterError(source)(jest.fn(), () =>
+      unsubscribe(),
+    );
+
+    fail();
+    jest.runAllTimers();
+
+    expect(source).toHaveBeenCalledTimes(1);
   });
 });

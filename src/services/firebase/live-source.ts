@@ -17,7 +17,8 @@ import type { FirebaseClient } from './firebase-client';
 
 /**
  * Data that a listener keeps current. It emits only what the server has
- * confirmed, so an empty cache while offline never reads as "no data".
+ * confirmed, so an empty cache while offline never reads as "no data". Values
+ * can follow an error.
  */
 export type LiveSource<Value> = (
   onValue: (value: Value) => void,
@@ -30,6 +31,8 @@ export interface ListenerDependencies {
 }
 
 const FIRST_VALUE_TIMEOUT_MS = 20_000;
+const FIRST_RESTART_DELAY_MS = 1_000;
+const MAX_RESTART_DELAY_MS = 30_000;
 
 // Without this, a snapshot that only changes `fromCache` is not delivered.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
@@ -47,12 +50,42 @@ function parseDocument<Name extends CollectionName>(
   return result.data;
 }
 
+/** Firestore ends a listener at its first error. This reports the error and starts another, with a backoff. */
+export function restartAfterError<Value>(
+  source: LiveSource<Value>,
+): LiveSource<Value> {
+  return (onValue, onError) => {
+    let delayMs = FIRST_RESTART_DELAY_MS;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let unsubscribe = source(handleValue, handleError);
+
+    function handleValue(value: Value): void {
+      delayMs = FIRST_RESTART_DELAY_MS;
+      onValue(value);
+    }
+
+    function handleError(error: unknown): void {
+      timer = setTimeout(() => {
+        unsubscribe = source(handleValue, handleError);
+      }, delayMs);
+      delayMs = Math.min(2 * delayMs, MAX_RESTART_DELAY_MS);
+      // Last, because it may unsubscribe, which must cancel the timer.
+      onError(error);
+    }
+
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  };
+}
+
 export function createQuerySource<Name extends CollectionName>(
   { firebase, crashReporter }: ListenerDependencies,
   name: Name,
   constraints: QueryConstraint[],
 ): LiveSource<DocumentOf<Name>[]> {
-  return (onValue, onError) => {
+  return restartAfterError((onValue, onError) => {
     // Only changed documents are parsed again.
     const documentsById = new Map<string, DocumentOf<Name> | undefined>();
     return onSnapshot(
@@ -79,7 +112,7 @@ export function createQuerySource<Name extends CollectionName>(
       },
       onError,
     );
-  };
+  });
 }
 
 /** Emits null when the document does not exist. */
@@ -88,7 +121,7 @@ export function createDocumentSource<Name extends CollectionName>(
   name: Name,
   id: string,
 ): LiveSource<DocumentOf<Name> | null> {
-  return (onValue, onError) =>
+  return restartAfterError((onValue, onError) =>
     onSnapshot(
       doc(firebase.firestore, name, id),
       LISTEN_OPTIONS,
@@ -104,7 +137,8 @@ export function createDocumentSource<Name extends CollectionName>(
         }
       },
       onError,
-    );
+    ),
+  );
 }
 
 export function mapSource<Input, Output>(
