@@ -4,7 +4,7 @@ import { deleteGeofence as handleDeleteGeofence } from './geofences/delete-geofe
 import { markAlertsRead as handleMarkAlertsRead } from './geofences/mark-alerts-read';
 import { saveGeofence as handleSaveGeofence } from './geofences/save-geofence';
 import { handleStatusWrite } from './ingestion/handle-status-write';
-import { repairRecentDates } from './ingestion/repair-recent-dates';
+import { repairUploads } from './ingestion/repair-uploads';
 import { createAdminCallable, createMemberCallable } from './platform/callable';
 import {
   listOrganisationIds,
@@ -20,6 +20,7 @@ const NIGHTLY_OPTIONS: Omit<ScheduleOptions, 'schedule'> = {
   timeZone: 'UTC',
   timeoutSeconds: 1_800,
   retryCount: 5,
+  memory: '512MiB',
 };
 
 export const processDeviceStatus = onDocumentWritten(
@@ -36,13 +37,13 @@ export const processDeviceStatus = onDocumentWritten(
 );
 
 export const repairRecentUploads = onSchedule(
-  { ...NIGHTLY_OPTIONS, schedule: '0 1 * * *', memory: '512MiB' },
+  { ...NIGHTLY_OPTIONS, schedule: '0 1 * * *' },
   async () => {
     const server = getServer();
     const pushSender = createFirestorePushSender(server);
     const orgIds = await listOrganisationIds(server);
     await runForOrganisations('Repair', orgIds, orgId =>
-      repairRecentDates(server, pushSender, orgId),
+      repairUploads(server, pushSender, orgId),
     );
   },
 );

@@ -133,6 +133,20 @@ describe('geofences', () => {
     expect(day.pushSender.messages).toHaveLength(1);
   });
 
+  test('a finished day keeps its clock-in and events after a deletion and a late point', async () => {
+    const day = await createIngestionFixture();
+    const geofenceId = await day.saveGeofence();
+    await day.upload(buildPoints('09:00', [500, 500, 0, 0, 0]));
+    const events = await day.readEvents();
+    day.clock.now = TUESDAY_NOON;
+    await deleteGeofence(day.server, day.admin, { geofenceId });
+
+    await day.upload([buildPoint('09:00:30', 500)]);
+
+    expect((await day.readAttendance())?.clockIn).toBe(parseTime('09:02'));
+    expect(await day.readEvents()).toEqual(events);
+  });
+
   test('a backlog meets the geofences of its own time', async () => {
     const day = await createIngestionFixture();
     const geofenceId = await day.saveGeofence();

@@ -10,7 +10,7 @@ import {
   getTeamHours,
 } from '../../../domain/time/work-schedule';
 import { applyTrackedDay } from '../attendance/attendance-record';
-import { getCollection } from '../platform/collections';
+import { writeAttendance } from '../attendance/attendance-store';
 import type { Server } from '../platform/server';
 import type { PushSender } from '../push/push-sender';
 import { sendAlerts } from '../push/send-alerts';
@@ -38,29 +38,36 @@ const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 
 export type Upload = DayKey & Pick<DeviceStatus, 'sentAt' | 'updatedAt'>;
 
-/**
- * Brings a work date's DailyRoute, Stop, GeofenceEvent and Attendance documents
- * up to date with its stored points. Repeated, late and concurrent calls converge.
- */
 export async function processUpload(
   server: Server,
   pushSender: PushSender,
   { orgId, userId, workDate, sentAt, updatedAt }: Upload,
 ): Promise<void> {
-  const { firestore } = server;
-  const dayKey = { orgId, userId, workDate };
-  const isClockAhead = sentAt - updatedAt > MAX_CLOCK_LEAD_MS;
-  const { organisation, createdEvents } = await firestore.runTransaction(
-    async transaction => {
-      const state = await readDayState(firestore, transaction, dayKey);
-      const writer = { server, transaction, dayKey };
-      return {
-        organisation: state.organisation,
-        createdEvents: await updateDay(writer, state, isClockAhead),
-      };
-    },
+  const { organisation, createdEvents } = await processWorkDate(
+    server,
+    { orgId, userId, workDate },
+    { isClockAhead: sentAt - updatedAt > MAX_CLOCK_LEAD_MS },
   );
   await sendAlerts(server, pushSender, organisation, createdEvents);
+}
+
+/**
+ * Brings a work date's DailyRoute, Stop, GeofenceEvent and Attendance documents
+ * up to date with its stored points. Repeated, late and concurrent calls converge.
+ */
+export function processWorkDate(
+  server: Server,
+  dayKey: DayKey,
+  { isClockAhead } = { isClockAhead: false },
+) {
+  return server.firestore.runTransaction(async transaction => {
+    const state = await readDayState(server.firestore, transaction, dayKey);
+    const writer = { server, transaction, dayKey };
+    return {
+      organisation: state.organisation,
+      createdEvents: await updateDay(writer, state, isClockAhead),
+    };
+  });
 }
 
 /** Returns the events that it created. Without news it writes nothing, so a finished day keeps its results. */
@@ -136,7 +143,7 @@ async function writeResults(
     flags: tracked?.flags ?? [],
   });
   if (tracked !== undefined) {
-    writeAttendance(writer, state, tracked);
+    updateAttendance(writer, state, tracked);
   }
   writeStopChanges(writer, route?.stops ?? [], stops);
   return writeEventChanges(
@@ -147,7 +154,7 @@ async function writeResults(
   );
 }
 
-function writeAttendance(
+function updateAttendance(
   { server, transaction, dayKey }: DayWriter,
   { user, organisation, settings, attendance }: DayState,
   tracked: TrackedDay,
@@ -159,7 +166,9 @@ function writeAttendance(
   const day = { user, organisation, date, shift, tracked };
   const record = applyTrackedDay(attendance, day);
   if (!isDeepStrictEqual(record, attendance)) {
-    const records = getCollection(server.firestore, 'Attendance');
-    transaction.set(records.doc(record.id), record);
+    writeAttendance(
+      { firestore: server.firestore, transaction, orgId: dayKey.orgId },
+      record,
+    );
   }
 }

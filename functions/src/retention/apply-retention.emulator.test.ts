@@ -1,5 +1,5 @@
 // The job runs for the tests' own organisations only, because other tests share the emulators.
-import { WriteBatch } from 'firebase-admin/firestore';
+import { GrpcStatus, WriteBatch } from 'firebase-admin/firestore';
 import { closeConnections } from '../../../dev/emulators/emulator-clients';
 import { readVersions } from '../../../dev/fixtures/geofence-versions';
 import {
@@ -156,6 +156,81 @@ test('points that no trigger processed, and malformed ones, are removed', async 
   await runRetentionAt(JOB_TIME);
 
   expect(await day.countPoints()).toBe(0);
+});
+
+describe('points whose trigger event was lost', () => {
+  beforeEach(async () => {
+    await day.upload([buildPoint('09:00', 0)]);
+    await day.storePoints([buildPoint('16:55', 0)]);
+  });
+
+  test('count before their date is finalized', async () => {
+    await runRetentionAt(JOB_TIME);
+
+    expect(await day.readAttendance()).toMatchObject({
+      clockOut: parseTime('16:55'),
+      finalized: true,
+    });
+    expect(await day.readRoute()).toBeNull();
+  });
+
+  test('stay for the retry when Firestore is unavailable', async () => {
+    const error = { code: GrpcStatus.UNAVAILABLE };
+    jest
+      .spyOn(day.server.firestore, 'runTransaction')
+      .mockRejectedValueOnce(error);
+
+    await expect(runRetentionAt(JOB_TIME)).rejects.toBe(error);
+
+    expect(await day.countPoints()).toBe(2);
+    expect((await day.readAttendance())?.finalized).toBe(false);
+  });
+});
+
+test('a malformed Attendance document does not keep expired points', async () => {
+  await day.storePoints(VISIT);
+  await day.server.firestore
+    .doc(`Attendance/${day.employee.id}_${MONDAY}`)
+    .set({ status: 1 });
+
+  await runRetentionAt(JOB_TIME);
+
+  expect(await day.countPoints()).toBe(0);
+});
+
+test('a backlog that outlives the retention period still gives attendance, and its points then go', async () => {
+  await runRetentionAt(JOB_TIME);
+
+  await day.upload([buildPoint('09:00', 0), buildPoint('16:55', 0)]);
+  await runRetentionAt(JOB_TIME + DAY_MS);
+
+  expect((await day.readAttendance())?.status).toBe('present');
+  expect(await day.countPoints()).toBe(0);
+  expect(await day.readRoute()).toBeNull();
+});
+
+test('retention that is shortened during a shift removes earlier dates and leaves that shift whole', async () => {
+  const date = '2025-03-11';
+  const changeRetention = (retentionDays: number) =>
+    updateSettings(day.server, day.admin, {
+      ...DEFAULT_SETTINGS,
+      retentionDays,
+    });
+  await changeRetention(60);
+  await day.upload(VISIT);
+  const attendance = await day.readAttendance();
+  await day.upload([buildPoint(parseTime('09:00', date), 0)], date);
+
+  await changeRetention(7);
+  await runRetentionAt(parseTime('12:00', date));
+  await day.upload([buildPoint(parseTime('16:55', date), 0)], date);
+
+  expect(await day.countPoints()).toBe(2);
+  expect((await day.readAttendance(date))?.status).toBe('present');
+  expect(await day.readAttendance()).toEqual({
+    ...attendance,
+    finalized: true,
+  });
 });
 
 test('results whose points are gone are removed', async () => {

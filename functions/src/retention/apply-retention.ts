@@ -7,6 +7,7 @@ import {
   readGeofenceVersions,
   writeGeofenceVersions,
 } from '../geofences/geofence-index';
+import { queryMembers } from '../members/member-documents';
 import { getCollection } from '../platform/collections';
 import { readOrganisation, readSettings } from '../platform/organisation-data';
 import {
@@ -27,18 +28,12 @@ interface RetentionScope {
   cutoff: number;
 }
 
-async function deleteMembersDates({
-  firestore,
-  orgId,
-  cutoff,
-}: RetentionScope) {
-  const { docs } = await getCollection(firestore, 'User')
-    .where('orgId', '==', orgId)
-    .select()
-    .get();
+async function deleteMembersDates(server: Server, scope: RetentionScope) {
+  const { orgId, cutoff } = scope;
+  const { docs } = await queryMembers(scope).select().get();
   await runForMembers(
     docs.map(({ id }) => id),
-    userId => deleteExpiredDates(firestore, userId, cutoff),
+    userId => deleteExpiredDates(server, { orgId, userId }, cutoff),
   );
 }
 
@@ -102,16 +97,17 @@ function pruneGeofenceIndex({ firestore, orgId, cutoff }: RetentionScope) {
 
 /** Removes what tells where one organisation's people were more than `retentionDays` ago. */
 export async function applyRetention(
-  { firestore, getTime }: Server,
+  server: Server,
   orgId: string,
 ): Promise<void> {
+  const { firestore, getTime } = server;
   const [{ retentionDays }, { timeZone }] = await Promise.all([
     readSettings({ firestore, orgId }),
     readOrganisation({ firestore, orgId }),
   ]);
   const cutoff = getTime() - retentionDays * DAY_MS;
   const scope = { firestore, orgId, cutoff };
-  await deleteMembersDates(scope);
+  await deleteMembersDates(server, scope);
   await deleteOrphanedResults(scope, timeZone);
   await deletePushMessages(scope);
   await clearPositions(scope);

@@ -5,8 +5,12 @@ import {
   getDailyRouteCollection,
   getPointCollection,
   getStopCollection,
+  type DayKey,
 } from '../ingestion/location-collections';
+import { processWorkDate } from '../ingestion/process-upload';
 import { getCollection } from '../platform/collections';
+import type { Server } from '../platform/server';
+import { rethrowIfTransient } from '../platform/transient-errors';
 import { deleteDocuments } from './delete-documents';
 
 /** The collections that hold what was computed from points. */
@@ -18,10 +22,21 @@ export function listDerivedCollections(firestore: Firestore): Query<unknown>[] {
   ];
 }
 
+/** Counts points whose trigger event was lost. A failure that no retry can cure must not keep them past retention. */
+async function processRemainingPoints(
+  server: Server,
+  dayKey: DayKey,
+): Promise<void> {
+  try {
+    await processWorkDate(server, dayKey);
+  } catch (error) {
+    rethrowIfTransient(error, 'Upload cannot be processed', dayKey);
+  }
+}
+
 function finalizeAttendance(
   firestore: Firestore,
-  userId: string,
-  workDate: string,
+  { userId, workDate }: DayKey,
 ): Promise<void> {
   const reference = getCollection(firestore, 'Attendance').doc(
     getAttendanceId(userId, workDate),
@@ -35,8 +50,7 @@ function finalizeAttendance(
 
 async function deleteDerivedDocuments(
   firestore: Firestore,
-  userId: string,
-  workDate: string,
+  { userId, workDate }: DayKey,
 ): Promise<void> {
   await Promise.all(
     listDerivedCollections(firestore).map(collection =>
@@ -54,10 +68,11 @@ async function deleteDerivedDocuments(
  * That point goes last, so that the next run finds a date that this one left unfinished.
  */
 export async function deleteExpiredDates(
-  firestore: Firestore,
-  userId: string,
+  server: Server,
+  { orgId, userId }: Omit<DayKey, 'workDate'>,
   cutoff: number,
 ): Promise<void> {
+  const { firestore } = server;
   const points = getPointCollection(firestore, userId);
   const firstPointQuery = points
     .where('ts', '<', new Date(cutoff))
@@ -71,8 +86,10 @@ export async function deleteExpiredDates(
     }
     const workDate = dateSchema.safeParse(firstPoint.get('workDate')).data;
     if (workDate !== undefined) {
-      await finalizeAttendance(firestore, userId, workDate);
-      await deleteDerivedDocuments(firestore, userId, workDate);
+      const dayKey = { orgId, userId, workDate };
+      await processRemainingPoints(server, dayKey);
+      await finalizeAttendance(firestore, dayKey);
+      await deleteDerivedDocuments(firestore, dayKey);
       await deleteDocuments(
         points
           .where('workDate', '==', workDate)

@@ -4,7 +4,7 @@ import {
   type IngestionFixture,
 } from '../../../dev/fixtures/ingestion-fixture';
 import { buildPoint, parseTime } from '../../../dev/fixtures/point-builders';
-import { repairRecentDates } from './repair-recent-dates';
+import { repairUploads } from './repair-uploads';
 
 let day: IngestionFixture;
 
@@ -20,10 +20,11 @@ beforeEach(async () => {
   day.clock.now = parseTime('01:00', '2025-03-04');
 });
 
+afterEach(() => jest.restoreAllMocks());
 afterAll(closeConnections);
 
 function runRepair(): Promise<void> {
-  return repairRecentDates(day.server, day.pushSender, day.organisation.id);
+  return repairUploads(day.server, day.pushSender, day.organisation.id);
 }
 
 test('a date whose last trigger event was lost gets its last points', async () => {
@@ -37,8 +38,27 @@ test('a date whose last trigger event was lost gets its last points', async () =
   });
 });
 
-test('a date that is up to date stays as it is', async () => {
+test('a backlog from a month ago whose trigger event was lost gets its attendance', async () => {
+  const date = '2025-02-03';
+  await day.storePoints([buildPoint(parseTime('09:00', date), 0)], date);
+
+  await runRepair();
+
+  expect(await day.readAttendance(date)).toMatchObject({ status: 'partial' });
+});
+
+test('a person whose points are all processed costs no transaction', async () => {
+  const runTransaction = jest.spyOn(day.server.firestore, 'runTransaction');
+
+  await runRepair();
+
+  expect(runTransaction).not.toHaveBeenCalled();
+});
+
+test('a date that is up to date stays as it is when another is repaired', async () => {
   const attendance = await day.readAttendance();
+  const date = '2025-02-28';
+  await day.storePoints([buildPoint(parseTime('09:00', date), 0)], date);
 
   await runRepair();
 
