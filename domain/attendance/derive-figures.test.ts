@@ -93,6 +93,38 @@ describe('manual time', () => {
     ]);
   });
 
+  test.each([
+    ['09:05', '17:05', []],
+    ['08:55', '16:55', []],
+    ['09:06', '17:00', ['manualTimeUnconfirmed']],
+    ['09:00', '17:06', ['manualTimeUnconfirmed']],
+    ['09:00', '16:54', ['manualTimeUnconfirmed']],
+  ])(
+    '09:00 to 17:00, received at %s and %s, has the flags %j',
+    (start, end, flags) => {
+      const entry = {
+        ...buildInterval('09:00', '17:00'),
+        receivedAt: buildInterval(start, end),
+      };
+
+      expect(derive({ manualEntries: [entry] }).flags).toEqual(flags);
+    },
+  );
+
+  test('a corrected clock-in needs no confirmation', () => {
+    const entry = {
+      ...buildInterval('09:00', '17:00'),
+      receivedAt: buildInterval('11:00', '17:00'),
+    };
+    const correction = {
+      clockIn: parseTime('11:00'),
+      clockOut: null,
+      distanceKm: null,
+    };
+
+    expect(derive({ manualEntries: [entry], correction }).flags).toEqual([]);
+  });
+
   test('an open entry shows the time so far while the shift runs', () => {
     const record = buildAttendance(buildUser(), MONDAY, {
       tracked: null,

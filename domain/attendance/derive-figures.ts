@@ -6,14 +6,16 @@ import type {
   DayFlag,
   DayValues,
   Interval,
+  ManualEntry,
 } from '../schemas/attendance';
-import { HOUR_MS } from '../time/durations';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
 import { measureDifferenceMs } from './intervals';
 
 /** A manual clock-out later than this after the shift counts as forgotten. */
-const MAX_CLOCK_OUT_DELAY_MS = HOUR_MS;
+export const MAX_CLOCK_OUT_DELAY_MS = HOUR_MS;
 
-type ManualEntry = AttendanceInputs['manualEntries'][number];
+/** The server's clock confirms a manual time that it received within this delay, or this early. */
+const MAX_RECEIPT_OFFSET_MS = 5 * MINUTE_MS;
 
 export type CurrentFigures = AttendanceFigures & { needsReview: boolean };
 
@@ -147,24 +149,40 @@ function listManualIntervals(
   }));
 }
 
+function isUnconfirmed(time: number | null, receivedAt?: number): boolean {
+  return (
+    time !== null &&
+    receivedAt !== undefined &&
+    Math.abs(receivedAt - time) > MAX_RECEIPT_OFFSET_MS
+  );
+}
+
 function listFlags(
   { shift, tracked, manualEntries, correction }: AttendanceInputs,
   now: number,
 ): DayFlag[] {
   const flags = [...(tracked?.flags ?? [])];
+  // A corrected time replaces the entries' own, and so their flags.
+  const clockIns = (correction?.clockIn ?? null) === null ? manualEntries : [];
+  const clockOuts =
+    (correction?.clockOut ?? null) === null ? manualEntries : [];
   if (
     now >= shift.end &&
-    (correction?.clockOut ?? null) === null &&
-    manualEntries.some(entry => getClockOut(entry, shift) === null)
+    clockOuts.some(entry => getClockOut(entry, shift) === null)
   ) {
     flags.push('missingClockOut');
   }
   // The app offers no clock-in before the shift, so the hours changed or the entry was backdated.
-  if (
-    (correction?.clockIn ?? null) === null &&
-    manualEntries.some(entry => entry.start < shift.start)
-  ) {
+  if (clockIns.some(entry => entry.start < shift.start)) {
     flags.push('clockInBeforeShift');
+  }
+  if (
+    clockIns.some(entry =>
+      isUnconfirmed(entry.start, entry.receivedAt?.start),
+    ) ||
+    clockOuts.some(entry => isUnconfirmed(entry.end, entry.receivedAt?.end))
+  ) {
+    flags.push('manualTimeUnconfirmed');
   }
   return flags;
 }

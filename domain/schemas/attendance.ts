@@ -12,6 +12,7 @@ export const dayFlagSchema = z.enum([
   'pointLimit',
   'missingClockOut',
   'clockInBeforeShift',
+  'manualTimeUnconfirmed',
   'changedAfterApproval',
 ]);
 export type DayFlag = z.output<typeof dayFlagSchema>;
@@ -65,13 +66,20 @@ export const attendanceFiguresSchema = z.object({
 });
 export type AttendanceFigures = z.output<typeof attendanceFiguresSchema>;
 
+/** `start` and `end` are the phone's times. */
+const manualEntrySchema = z.object({
+  start: z.number(),
+  /** Null until the person clocks out. */
+  end: z.number().nullable(),
+  /** The server's times of the entry's first and latest write. Absent when they were not recorded. */
+  receivedAt: z.object({ start: z.number(), end: z.number() }).optional(),
+});
+export type ManualEntry = z.output<typeof manualEntrySchema>;
+
 export const attendanceInputsSchema = z.object({
   shift: intervalSchema,
   tracked: trackedDaySchema.nullable(),
-  /** `end` is null until the person clocks out. */
-  manualEntries: z.array(
-    z.object({ start: z.number(), end: z.number().nullable() }),
-  ),
+  manualEntries: z.array(manualEntrySchema),
   breaks: z.array(intervalSchema),
   /** All approved corrections, combined. */
   correction: dayValuesSchema.nullable(),

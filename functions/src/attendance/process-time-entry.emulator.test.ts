@@ -1,5 +1,6 @@
 import { closeConnections } from '../../../dev/emulators/emulator-clients';
 import { buildApprovedPeriod } from '../../../dev/fixtures/attendance-builders';
+import { ALL_HOURS } from '../../../dev/fixtures/document-builders';
 import {
   buildTimeEntry,
   createPayrollFixture,
@@ -12,6 +13,7 @@ import {
 } from '../../../dev/fixtures/point-builders';
 import { waitUntil } from '../../../dev/fixtures/wait-until';
 import { HOUR_MS } from '../../../domain/time/durations';
+import { toLocalDate } from '../../../domain/time/time-zone';
 import { markDayReviewed } from './mark-day-reviewed';
 import { processTimeEntry } from './process-time-entry';
 
@@ -26,6 +28,10 @@ async function clockInByHand(fixture: PayrollFixture, endTime: string | null) {
   await fixture.storeTimeEntry(entry);
   await processTimeEntry(fixture.server, entry);
   return entry;
+}
+
+async function readReceivedAt({ readAttendance }: PayrollFixture) {
+  return (await readAttendance())?.inputs.manualEntries[0]?.receivedAt;
 }
 
 test('the trigger turns manual time and a break into attendance, without consent', async () => {
@@ -58,9 +64,55 @@ test('a clock-in event that arrives after the clock-out does not reopen the entr
 
   await processTimeEntry(fixture.server, { ...entry, endedAt: null });
 
-  expect(await fixture.readAttendance()).toMatchObject({
-    clockOut: parseTime('12:00'),
-    flags: [],
+  expect((await fixture.readAttendance())?.clockOut).toBe(parseTime('12:00'));
+});
+
+describe('the time of receipt', () => {
+  test('flags an entry that is dated earlier, and sends the day to review', async () => {
+    const fixture = await createPayrollFixture();
+
+    await clockInByHand(fixture, '17:00');
+
+    expect(await fixture.readAttendance()).toMatchObject({
+      workedMs: 8 * HOUR_MS,
+      flags: ['manualTimeUnconfirmed'],
+      needsReview: true,
+    });
+  });
+
+  test('confirms an entry that is stored at once', async () => {
+    const fixture = await createPayrollFixture({ settings: ALL_HOURS });
+    const now = Date.now();
+    const workDate = toLocalDate(now, 'UTC');
+    const times = { workDate, startedAt: now, endedAt: now };
+    const entry = buildTimeEntry(fixture.employee, times);
+
+    await fixture.storeTimeEntry(entry);
+    await processTimeEntry(fixture.server, entry);
+
+    expect((await fixture.readAttendance(workDate))?.flags).toEqual([]);
+  });
+
+  test('of a clock-in stays when the clock-out arrives', async () => {
+    const fixture = await createPayrollFixture();
+    await clockInByHand(fixture, null);
+    const before = await readReceivedAt(fixture);
+
+    await clockInByHand(fixture, '17:00');
+
+    const after = await readReceivedAt(fixture);
+    expect(after?.start).toBe(before?.start);
+    expect(after?.end).toBeGreaterThan(before?.end ?? Infinity);
+  });
+
+  test('stays when a write is repeated after a lost response', async () => {
+    const fixture = await createPayrollFixture();
+    await clockInByHand(fixture, '17:00');
+    const attendance = await fixture.readAttendance();
+
+    await clockInByHand(fixture, '17:00');
+
+    expect(await fixture.readAttendance()).toEqual(attendance);
   });
 });
 
@@ -129,7 +181,7 @@ describe('markDayReviewed', () => {
 
   test('takes a forgotten clock-out off the queue and keeps its flag', async () => {
     expect(await reviewOpenEntryAt('18:00')).toMatchObject({
-      flags: ['missingClockOut'],
+      flags: ['missingClockOut', 'manualTimeUnconfirmed'],
       needsReview: false,
     });
   });

@@ -1,6 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
-import type { AttendanceInputs } from '../../../domain/schemas/attendance';
+import type {
+  AttendanceInputs,
+  Interval,
+} from '../../../domain/schemas/attendance';
 import {
   timeEntrySchema,
   type TimeEntry,
@@ -21,6 +25,9 @@ import {
 
 /** Keeps the Attendance document far below Firestore's size limit. */
 const MAX_ENTRIES_PER_WORK_DATE = 500;
+
+/** Firestore stamps each write, so a phone cannot choose `receivedAt`. An identical repeat does not move it. */
+type ReceivedEntry = TimeEntry & { receivedAt: Interval };
 
 /**
  * Brings the attendance of a written entry's work date up to date. `document`
@@ -65,7 +72,7 @@ async function updateWorkDate(
 async function readEntries(
   { firestore, transaction, orgId }: TransactionScope,
   { user, organisation, date }: StoredDay,
-): Promise<TimeEntry[]> {
+): Promise<ReceivedEntry[]> {
   const snapshot = await transaction.get(
     firestore
       .collection('TimeEntry')
@@ -76,17 +83,31 @@ async function readEntries(
   );
   const dateStart = toInstant(date, '00:00', organisation.timeZone);
   return snapshot.docs
-    .flatMap(document => timeEntrySchema.safeParse(document.data()).data ?? [])
+    .flatMap(parseEntry)
     .filter(entry => entry.startedAt >= dateStart);
 }
 
+/** An empty list for a malformed document. */
+function parseEntry(document: QueryDocumentSnapshot): ReceivedEntry[] {
+  const entry = timeEntrySchema.safeParse(document.data()).data;
+  const receivedAt = {
+    start: document.createTime.toMillis(),
+    end: document.updateTime.toMillis(),
+  };
+  return entry === undefined ? [] : [{ ...entry, receivedAt }];
+}
+
 function toInputs(
-  entries: TimeEntry[],
+  entries: ReceivedEntry[],
 ): Pick<AttendanceInputs, 'manualEntries' | 'breaks'> {
   return {
     manualEntries: entries
       .filter(({ kind }) => kind === 'manual')
-      .map(({ startedAt, endedAt }) => ({ start: startedAt, end: endedAt })),
+      .map(({ startedAt, endedAt, receivedAt }) => ({
+        start: startedAt,
+        end: endedAt,
+        receivedAt,
+      })),
     breaks: entries.flatMap(({ kind, startedAt, endedAt }) =>
       kind === 'break' && endedAt !== null
         ? { start: startedAt, end: endedAt }
