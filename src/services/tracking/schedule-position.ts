@@ -1,3 +1,4 @@
+import { MAX_CLOCK_OUT_DELAY_MS } from '../../../domain/attendance/derive-figures';
 import {
   findNextShift,
   findShiftAt,
@@ -14,7 +15,7 @@ import {
 export interface SchedulePosition {
   currentShift: Shift | null;
   nextShift: Shift | null;
-  /** The work date of `currentShift`, or else the date in the organisation's zone. */
+  /** That of `currentShift` or of a shift that still allows a clock-out, or else the date in the organisation's zone. */
   workDate: string;
   timeOff: 'holiday' | 'leave' | null;
 }
@@ -26,7 +27,10 @@ export function getSchedulePosition(
   const { timeZone } = schedule.organisation;
   const getShift = createShiftLookup(schedule);
   const currentShift = findShiftAt(instant, timeZone, getShift);
-  const workDate = currentShift?.workDate ?? toLocalDate(instant, timeZone);
+  const latestShift =
+    currentShift ??
+    findShiftAt(instant - MAX_CLOCK_OUT_DELAY_MS, timeZone, getShift);
+  const workDate = latestShift?.workDate ?? toLocalDate(instant, timeZone);
   const { kind } = getScheduledDay(schedule, workDate);
   return {
     currentShift,

@@ -66,6 +66,23 @@ describe('clocking by hand', () => {
     ]);
   });
 
+  test('allows a clock-out shortly after a night shift', async () => {
+    const phone = await startPhone({
+      startTime: parseTime('23:00'),
+      isForeground: false,
+      settings: { workStart: '22:00', workEnd: '06:00' },
+    });
+    const clockOutTime = parseTime('06:05', '2025-03-04');
+    await phone.tracking.clockIn();
+
+    await phone.advanceTo(clockOutTime);
+    await phone.tracking.clockOut();
+
+    expect(phone.getSnapshot().timeEntries).toMatchObject([
+      { endedAt: clockOutTime },
+    ]);
+  });
+
   test('leaves a forgotten entry open for the server, and starts the next day afresh', async () => {
     const phone = await startPhone({ isForeground: false });
     await phone.tracking.clockIn();
