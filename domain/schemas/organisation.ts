@@ -36,6 +36,8 @@ export const organisationSchema = z.object({
   timeZone: timeZoneSchema,
   createdAt: instantSchema,
   holidays: z.array(holidaySchema),
+  /** Raised by each change of `holidays`, and absent before the first. */
+  holidaysVersion: z.int().optional(),
   approvedPeriods: z.array(approvedPeriodSchema),
 });
 export type Organisation = z.output<typeof organisationSchema>;

@@ -68,18 +68,22 @@ export const settingsSchema = editableSettingsSchema.extend({
   consentVersion: z.int(),
   /** Hours that replace the organisation's, by team id. */
   teamHours: z.record(idSchema, workHoursSchema),
+  /** A copy of the organisation's, for phones that poll only this document. */
+  holidaysVersion: z.int().optional(),
 });
 export type Settings = z.output<typeof settingsSchema>;
 
 export type HoursSettings = WorkHours & Pick<Settings, 'teamHours'>;
 
 /** `SettingsRevision/{id}`: the settings from `effectiveDate` on. */
-export const settingsRevisionSchema = settingsSchema.extend({
-  id: idSchema,
-  /** Never earlier than the previous revision's. */
-  effectiveDate: dateSchema,
-  createdAt: instantSchema,
-});
+export const settingsRevisionSchema = settingsSchema
+  .omit({ holidaysVersion: true })
+  .extend({
+    id: idSchema,
+    /** Never earlier than the previous revision's. */
+    effectiveDate: dateSchema,
+    createdAt: instantSchema,
+  });
 export type SettingsRevision = z.output<typeof settingsRevisionSchema>;
 
 export const DEFAULT_SETTINGS: EditableSettings = {

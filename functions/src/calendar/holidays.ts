@@ -45,11 +45,16 @@ function updateHolidays(
   update: (holidays: Holiday[]) => Holiday[],
 ): Promise<void> {
   return runOrganisationTransaction(server, caller, async scope => {
+    const { firestore, transaction, orgId } = scope;
     const organisation = await readOrganisation(scope);
     assertUnlocked(organisation, changedDate);
-    scope.transaction.update(
-      getCollection(scope.firestore, 'Organisation').doc(scope.orgId),
-      { holidays: update(organisation.holidays) },
-    );
+    const holidaysVersion = (organisation.holidaysVersion ?? 0) + 1;
+    transaction.update(getCollection(firestore, 'Organisation').doc(orgId), {
+      holidays: update(organisation.holidays),
+      holidaysVersion,
+    });
+    transaction.update(getCollection(firestore, 'Settings').doc(orgId), {
+      holidaysVersion,
+    });
   });
 }

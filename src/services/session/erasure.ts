@@ -1,5 +1,7 @@
 // Deletions are not endpoints: they involve the tracking engine or end the session.
 import type { CallableRequest } from '../../../domain/api/requests';
+import { DomainError } from '../../../domain/errors';
+import type { Device } from '../device/device';
 import { callFunction } from '../firebase/call-function';
 import type { FirebaseClient } from '../firebase/firebase-client';
 import type { TrackingService } from '../tracking/tracking-contract';
@@ -14,9 +16,14 @@ interface ErasureDependencies {
 
 /** Stops tracking and uploads first, so that attendance counts the erased points. */
 export async function deleteLocationHistory({
+  device,
   firebase,
   tracking,
-}: ErasureDependencies): Promise<void> {
+}: Omit<ErasureDependencies, 'session'> & { device: Device }): Promise<void> {
+  // A deletion that cannot start must leave tracking on.
+  if (!device.connectivityMonitor.getValue()) {
+    throw new DomainError('offline');
+  }
   await tracking.prepareSignOut();
   await callFunction(firebase, 'deleteLocationHistory', {});
   await tracking.eraseLocalHistory();

@@ -37,14 +37,17 @@ async function readActiveUser(
   return user;
 }
 
-/** The organisation and the consent stay those of `profile`. */
+/** The organisation and the consent stay those of `profile`, unless its holidays are outdated. */
 export async function readUserAndSettings(
   firestore: Firestore,
   profile: Profile,
 ): Promise<Profile> {
   const user = await readActiveUser(firestore, profile.user.id);
-  const settings = await getDoc(doc(firestore, 'Settings', user.orgId));
-  return { ...profile, user, settings: settingsSchema.parse(settings.data()) };
+  const snapshot = await getDoc(doc(firestore, 'Settings', user.orgId));
+  const settings = settingsSchema.parse(snapshot.data());
+  return settings.holidaysVersion === profile.organisation.holidaysVersion
+    ? { ...profile, user, settings }
+    : readProfile(firestore, user.id);
 }
 
 export async function readProfile(

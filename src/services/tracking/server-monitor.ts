@@ -65,8 +65,9 @@ export function createServerMonitor({
   }
 
   /**
-   * While recording, the rules deny the first upload after a withdrawal. So
-   * only the first poll of a work date reads the consent and the holidays.
+   * While recording, the rules deny the first upload after a withdrawal, and
+   * Settings signals a change of holidays. So only the first poll of a work
+   * date asks for the whole profile.
    */
   async function pollServer(
     workDate: string | null,

@@ -1,4 +1,5 @@
 import { signInClient } from '../../../dev/emulators/emulator-clients';
+import { ALL_HOURS } from '../../../dev/fixtures/document-builders';
 import { waitUntil } from '../../../dev/fixtures/wait-until';
 import type { EmulatorPhone } from '../../../dev/simulation/emulator-phone';
 import {
@@ -6,14 +7,19 @@ import {
   createTrackingFixture,
   recordPoints,
 } from '../../../dev/simulation/tracking-fixture';
+import { DEFAULT_SETTINGS } from '../../../domain/schemas/settings';
 import {
   DAY_MS,
   HOUR_MS,
   MINUTE_MS,
   SECOND_MS,
 } from '../../../domain/time/durations';
+import { addHoliday } from '../../../functions/src/calendar/holidays';
+import { addLeave } from '../../../functions/src/calendar/leave';
 import { getCollection } from '../../../functions/src/platform/collections';
+import { updateSettings } from '../../../functions/src/settings/update-settings';
 import { callFunction } from '../firebase/call-function';
+import { deleteLocationHistory } from '../session/erasure';
 import { REQUEST_TIMEOUT_MS } from '../sync/request-runner';
 
 afterEach(async () => {
@@ -61,6 +67,7 @@ describe('the network', () => {
 
   test.each([
     ['goes away during an upload', 'cutRequest', 0],
+    ['cannot reach the server', 'badGateway', 0],
     ['loses the response to an upload', 'loseResponse', 20],
   ] as const)(
     '%s: each point is stored once',
@@ -215,6 +222,16 @@ describe('while the phone is offline', () => {
     });
   });
 
+  test('deleting the history fails, and tracking continues', async () => {
+    const { phone } = await startOfflinePhone(1);
+
+    await expect(deleteLocationHistory(phone)).rejects.toMatchObject({
+      reason: 'offline',
+    });
+
+    expect(phone.getSnapshot().state.kind).toBe('tracking');
+  });
+
   test('the hours change: the backlog counts under the hours of its own day', async () => {
     const { fixture, phone } = await startOfflinePhone(5);
     await callFunction(await signInClient(fixture.admin), 'updateSettings', {
@@ -283,31 +300,52 @@ test('hours that end during a shift pause a phone in the foreground', async () =
   expect(phone.controls.getState().watch).toBeNull();
 });
 
-test.each([
-  ['foreground', true],
-  ['background', false],
-])(
-  'a phone in the %s turns off when a second phone starts',
-  async (_title, isForeground) => {
+describe('a phone in the background pauses within 15 minutes of', () => {
+  async function startPolledPhone() {
     const fixture = await createTrackingFixture();
-    const phone = await fixture.startPhone({ isForeground });
+    const phone = await fixture.startPhone();
     await phone.tracking.setToggle(true);
-    const secondPhone = await fixture.startPhone({
-      startTime: fixture.getTime('09:05'),
-      isForeground: true,
-    });
+    await phone.tracking.refreshAndSync();
+    return { ...fixture, phone };
+  }
 
-    await secondPhone.tracking.setToggle(true);
-    await secondPhone.waitForUploads();
+  async function waitForPause(phone: EmulatorPhone, reason: string) {
     await phone.controls.advanceTime(15 * MINUTE_MS);
     await phone.tracking.refresh();
-
     await waitUntil(() =>
-      expect(phone.getSnapshot().state).toEqual({
-        kind: 'off',
-        reason: 'otherPhone',
+      expect(phone.getSnapshot().state).toMatchObject({
+        kind: 'paused',
+        reason,
       }),
     );
-    expect(secondPhone.getSnapshot().state.kind).toBe('tracking');
-  },
-);
+  }
+
+  test('a new holiday, also when the settings are saved after it', async () => {
+    const { server, admin, workDate, phone } = await startPolledPhone();
+
+    await addHoliday(server, admin, { date: workDate, name: 'Snow day' });
+    await updateSettings(server, admin, {
+      ...DEFAULT_SETTINGS,
+      workDays: ALL_HOURS.workDays,
+      stationaryMin: 10,
+    });
+
+    await waitForPause(phone, 'holiday');
+    expect(phone.controls.getState().watch).toBeNull();
+  });
+
+  test('new leave', async () => {
+    const { server, admin, employee, workDate, phone } =
+      await startPolledPhone();
+
+    await addLeave(server, admin, {
+      userId: employee.id,
+      startDate: workDate,
+      endDate: workDate,
+      note: '',
+    });
+
+    await waitForPause(phone, 'leave');
+    expect(phone.controls.getState().watch).toBeNull();
+  });
+});
