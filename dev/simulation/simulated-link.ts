@@ -60,6 +60,14 @@ export function createSimulatedLink(
           now => server.writeBatch(points, status, now),
           points.length,
         ),
+      writeBatchKeepingStatus: points =>
+        send(
+          'batch',
+          now => server.writePoints(userId, points, now),
+          points.length,
+        ),
+      readStatusDeviceId: () =>
+        send('read', () => server.statuses.get(userId)?.deviceId ?? null),
       readConsent: id =>
         send('read', () => server.data.consents.get(id) ?? null),
       readServerTime: () => send('read', now => now),

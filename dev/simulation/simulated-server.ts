@@ -69,6 +69,40 @@ export function createSimulatedServer(data: ServerData) {
     );
   }
 
+  function canReplace(
+    stored: StatusReport,
+    status: StatusReport,
+    now: number,
+  ): boolean {
+    const storedStart = stored.sessionStartedAt ?? -Infinity;
+    const consent = data.consents.get(stored.consentId ?? '');
+    return (
+      status.deviceId === stored.deviceId ||
+      storedStart > now ||
+      (status.sessionStartedAt ?? -Infinity) >= storedStart ||
+      (consent?.withdrawnAt ?? null) !== null
+    );
+  }
+
+  function writePoints(
+    userId: string,
+    batch: LocationPoint[],
+    now: number,
+  ): void {
+    const user = getActiveUser(userId);
+    denyUnless(
+      batch.length <= LIMITS.pointsPerBatch &&
+        batch.every(
+          ({ id, ts, consentId }) =>
+            points.has(id) ||
+            isPermitted(user, ts, data.consents.get(consentId), now),
+        ),
+    );
+    for (const point of batch) {
+      points.set(point.id, locationPointSchema.parse(point));
+    }
+  }
+
   function writeBatch(
     batch: LocationPoint[],
     status: StatusReport,
@@ -78,25 +112,13 @@ export function createSimulatedServer(data: ServerData) {
     const { position, consentId, sessionStartedAt } = status;
     const consent = data.consents.get(consentId ?? '');
     denyUnless(
-      batch.length <= LIMITS.pointsPerBatch &&
+      canReplace(statuses.get(user.id) ?? status, status, now) &&
         !isTooFarAhead(sessionStartedAt ?? now, now) &&
         (position === null ||
           (consent?.withdrawnAt === null &&
-            isPermitted(user, position.ts, consent, now))) &&
-        batch.every(
-          point =>
-            points.has(point.id) ||
-            isPermitted(
-              user,
-              point.ts,
-              data.consents.get(point.consentId),
-              now,
-            ),
-        ),
+            isPermitted(user, position.ts, consent, now))),
     );
-    for (const point of batch) {
-      points.set(point.id, locationPointSchema.parse(point));
-    }
+    writePoints(user.id, batch, now);
     statuses.set(user.id, status);
   }
 
@@ -145,6 +167,7 @@ export function createSimulatedServer(data: ServerData) {
     data,
     sessions,
     statuses,
+    writePoints,
     writeBatch,
     writeRecord,
     writeConsent,

@@ -28,7 +28,7 @@ import {
   type ListenerDependencies,
 } from '../firebase/live-source';
 import type { OutboxRecord } from './outbox';
-import type { StatusReport, SyncGateway } from './sync-gateway';
+import type { SyncGateway } from './sync-gateway';
 
 const statusReportSchema = deviceStatusSchema.omit({ updatedAt: true });
 
@@ -42,11 +42,7 @@ function writeRecord(firestore: Firestore, record: OutboxRecord) {
   return setDoc(reference, schema.encode(record.document) as object);
 }
 
-function commitBatch(
-  firestore: Firestore,
-  points: LocationPoint[],
-  status: StatusReport,
-) {
+function createPointBatch(firestore: Firestore, points: LocationPoint[]) {
   const batch = writeBatch(firestore);
   for (const point of points) {
     batch.set(
@@ -54,11 +50,7 @@ function commitBatch(
       locationPointSchema.encode(point),
     );
   }
-  batch.set(doc(firestore, 'DeviceStatus', status.userId), {
-    ...statusReportSchema.encode(status),
-    updatedAt: serverTimestamp(),
-  });
-  return batch.commit();
+  return batch;
 }
 
 export function createFirestoreGateway(
@@ -66,6 +58,7 @@ export function createFirestoreGateway(
   { id: userId, orgId }: Pick<User, 'id' | 'orgId'>,
 ): SyncGateway {
   const { auth, firestoreLite: firestore } = dependencies.firebase;
+  const statusReference = doc(firestore, 'DeviceStatus', userId);
 
   /** The rules deny a request without this user's token, which is not a refusal of its data. */
   async function runSignedIn<Result>(
@@ -95,7 +88,33 @@ export function createFirestoreGateway(
     writeRecord: record => runSignedIn(() => writeRecord(firestore, record)),
 
     writeBatch: (points, status) =>
-      runSignedIn(() => commitBatch(firestore, points, status)),
+      runSignedIn(() =>
+        createPointBatch(firestore, points)
+          .set(statusReference, {
+            ...statusReportSchema.encode(status),
+            updatedAt: serverTimestamp(),
+          })
+          .commit(),
+      ),
+
+    writeBatchKeepingStatus: (points, { workDate, sentAt }) =>
+      runSignedIn(() =>
+        createPointBatch(firestore, points)
+          .update(statusReference, {
+            workDate,
+            sentAt: new Date(sentAt),
+            updatedAt: serverTimestamp(),
+          })
+          .commit(),
+      ),
+
+    readStatusDeviceId: () =>
+      runSignedIn(async () => {
+        const snapshot = await getDoc(statusReference);
+        return (
+          deviceStatusSchema.safeParse(snapshot.data()).data?.deviceId ?? null
+        );
+      }),
 
     readConsent: consentId =>
       runSignedIn(async () => {

@@ -21,6 +21,13 @@ export interface SyncGateway {
   writeRecord: (record: OutboxRecord) => Promise<void>;
   /** One atomic commit. */
   writeBatch: (points: LocationPoint[], status: StatusReport) => Promise<void>;
+  /** As `writeBatch`, but DeviceStatus keeps the position and state of another phone. */
+  writeBatchKeepingStatus: (
+    points: LocationPoint[],
+    status: StatusReport,
+  ) => Promise<void>;
+  /** The phone that DeviceStatus belongs to, or null without that document. */
+  readStatusDeviceId: () => Promise<string | null>;
   readConsent: (consentId: string) => Promise<Consent | null>;
   readServerTime: () => Promise<number>;
   /** The user's sessions of `workDate`, from every phone. */

@@ -1,6 +1,7 @@
 // What each upload sends, and what follows from the server's answer.
 import { LIMITS } from '../../../domain/limits';
 import { isTooFarAhead } from '../../../domain/sampling/point-conditions';
+import type { LocationPoint } from '../../../domain/schemas/tracking';
 import type { Outbox, OutboxRecord } from './outbox';
 import type { StoredPoint } from './point-log';
 import type { PointBatch, PointQueue } from './point-queue';
@@ -89,11 +90,36 @@ export function createUploader({
     }
   }
 
+  /** The rules deny a status that would replace that of a phone with a later session. */
+  async function isStatusOfOtherPhone(status: StatusReport): Promise<boolean> {
+    const deviceId = await requests.run(gateway.readStatusDeviceId);
+    return deviceId !== null && deviceId !== status.deviceId;
+  }
+
+  /** Resolves to null once `points` are stored. */
+  async function writePoints(
+    points: LocationPoint[],
+    status: StatusReport,
+  ): Promise<Rejection | null> {
+    if (await tryWrite(() => gateway.writeBatch(points, status))) {
+      return null;
+    }
+    const rejection = await reviewDenial(
+      Math.max(status.sentAt, ...points.map(point => point.ts)),
+      [points[0]?.consentId, status.consentId],
+    );
+    const isStored =
+      points.length > 0 &&
+      (await isStatusOfOtherPhone(status)) &&
+      (await tryWrite(() => gateway.writeBatchKeepingStatus(points, status)));
+    return isStored ? null : rejection;
+  }
+
   /** With a null `batch`, DeviceStatus goes alone. */
   async function sendBatch(batch: PointBatch | null): Promise<void> {
     const statusRevision = outbox.getStatusRevision();
-    const firstPoint = batch?.points[0];
-    const status = { ...buildStatus(), workDate: firstPoint?.workDate ?? null };
+    const workDate = batch?.points[0]?.workDate ?? null;
+    const status = { ...buildStatus(), workDate };
     const { orgId, userId } = status;
     const points = (batch?.points ?? []).map(point => ({
       ...point,
@@ -101,20 +127,16 @@ export function createUploader({
       userId,
     }));
 
-    if (await tryWrite(() => gateway.writeBatch(points, status))) {
+    const rejection = await writePoints(points, status);
+    if (rejection === null || batch === null) {
       outbox.markStatusSent(statusRevision);
-      if (batch !== null) {
-        queue.markSynced(batch);
-        batchSize = Math.min(2 * batchSize, LIMITS.pointsPerBatch);
-      }
+    }
+    if (batch === null) {
       return;
     }
-    const rejection = await reviewDenial(
-      Math.max(status.sentAt, ...points.map(point => point.ts)),
-      [firstPoint?.consentId, status.consentId],
-    );
-    if (batch === null) {
-      outbox.markStatusSent(statusRevision);
+    if (rejection === null) {
+      queue.markSynced(batch);
+      batchSize = Math.min(2 * batchSize, LIMITS.pointsPerBatch);
     } else {
       // When the review removed points, this does nothing and the rest stay pending.
       queue.markRejected(batch, rejection);

@@ -32,6 +32,17 @@ describe('one account on two phones', () => {
     );
   });
 
+  test('the earlier phone uploads its last points, and DeviceStatus stays as it is', async () => {
+    const phone = await startTrackingPhone({ isForeground: false });
+    await startSecondPhone(phone, '09:05');
+    const status = phone.server.statuses.get('user1');
+
+    await phone.emitFixAt('09:06');
+
+    expect(phone.server.listPoints()).toHaveLength(1);
+    expect(phone.server.statuses.get('user1')).toEqual(status);
+  });
+
   test('turning the first phone on again takes over', async () => {
     const phone = await startTrackingPhone();
     const secondPhone = await startSecondPhone(phone, '09:05');
