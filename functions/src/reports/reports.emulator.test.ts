@@ -14,6 +14,7 @@ import {
   MONDAY,
   parseTime,
 } from '../../../dev/fixtures/point-builders';
+import { LIMITS } from '../../../domain/limits';
 import type { User } from '../../../domain/schemas/user';
 import { listDates } from '../../../domain/time/calendar-date';
 import { MINUTE_MS } from '../../../domain/time/durations';
@@ -21,6 +22,7 @@ import { getCollection } from '../platform/collections';
 import type { ReportRequest } from './report-context';
 import { buildReport, exportReport } from './reports';
 
+afterEach(() => jest.restoreAllMocks());
 afterAll(closeConnections);
 
 const TUESDAY = '2025-03-04';
@@ -218,6 +220,30 @@ test('a report over the row limit is refused', async () => {
   await expect(exportRows(fixture, YEAR_2024)).rejects.toMatchObject({
     reason: 'reportTooLarge',
   });
+});
+
+test('Site visits over the row limit is refused', async () => {
+  const fixture = await createPayrollFixture();
+  fixture.clock.now = parseTime('08:00');
+  await fixture.saveGeofence();
+  await fixture.upload(buildPoints('09:00', [0, 0, 500, 500, 0, 0]));
+  jest.replaceProperty(LIMITS, 'reportRows', 1);
+
+  await expect(
+    exportRows(fixture, { type: 'siteVisits' }),
+  ).rejects.toMatchObject({
+    reason: 'reportTooLarge',
+  });
+});
+
+test('a malformed Attendance document fails the report, and is not exported as an absence', async () => {
+  const fixture = await createPayrollFixture();
+  const record = buildAttendance(fixture.employee, MONDAY);
+  await fixture.server.firestore
+    .doc(`Attendance/${record.id}`)
+    .set({ ...record, workedMs: 'eight hours' });
+
+  await expect(exportRows(fixture)).rejects.toThrow('workedMs');
 });
 
 test('a report that long names make too large for a response is refused', async () => {
