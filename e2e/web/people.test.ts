@@ -157,3 +157,28 @@ test('a CSV file invites its good rows and names each bad one', async () => {
     { email, teamId: team.id },
   ]);
 });
+
+test('a sent invite keeps its team when the default team changes', async () => {
+  const { page } = await openPeople('/invites/import');
+  const email = createEmail();
+  await page.getByLabel('Email addresses').fill(email);
+  await clickButton(page, 'Send 1 invite');
+  await waitForText(findRow(page, email), 'Invite sent');
+
+  await chooseOption(
+    page.getByRole('main'),
+    'Team for rows without one',
+    'North',
+  );
+
+  expect(await findRow(page, email).innerText()).toContain('No team');
+});
+
+test('leaving a list that cannot be read yet asks first', async () => {
+  const { page } = await openPeople('/invites/import');
+  await page.getByLabel('Email addresses').fill('"Ben <ben@example.com>');
+
+  await page.getByRole('link', { name: 'Alerts' }).click();
+
+  await page.getByRole('dialog', { name: 'Discard your changes?' }).waitFor();
+});

@@ -1,4 +1,5 @@
 import { requestCorrection } from '../../functions/src/corrections/corrections';
+import { reopenPeriod } from '../../functions/src/periods/reopen-period';
 import {
   createRecordedDay,
   LAST_WEEK,
@@ -85,4 +86,62 @@ test('a day is locked from its period’s approval until a recorded reopening', 
     .waitFor();
   await goToPath(page, dayPath);
   await editButton.waitFor();
+});
+
+test('Escape closes the day’s drawer after its focused button has gone', async () => {
+  const { admin } = await createRecordedDay({ mocked: true });
+  const page = await openPanel(admin, '/review');
+  const drawer = page.getByRole('dialog');
+  await page.getByRole('button', { name: 'Open Maya Okafor' }).click();
+  await drawer.getByRole('button', { name: 'Accept as it is' }).press('Enter');
+  await page.getByText('Nothing to review').waitFor();
+
+  await page.keyboard.press('Escape');
+
+  await drawer.waitFor({ state: 'detached' });
+});
+
+test('Escape in a dialog above the day’s drawer closes only the dialog', async () => {
+  const { admin } = await createRequest();
+  const page = await openPanel(admin, '/review');
+  const dialog = page.getByRole('dialog', { name: /^Edit this day/ });
+  await page.getByRole('button', { name: 'Open Maya Okafor' }).click();
+  await page.getByRole('button', { name: 'Edit this day' }).click();
+  await dialog.waitFor();
+
+  await page.keyboard.press('Escape');
+
+  await dialog.waitFor({ state: 'detached' });
+  expect(page.url()).toContain(`day=${RECORDED_DATE}`);
+});
+
+test('the totals include a late upload once its period is reopened, while another stays locked', async () => {
+  const approvedPeriods = [LAST_WEEK.startDate, LAST_WEEK.endDate].map(
+    (date, index) => ({
+      id: `period${index}`,
+      startDate: date,
+      endDate: date,
+      distanceUnit: 'km',
+      mileageRate: 0,
+      currency: 'GBP',
+      approvedBy: { id: 'admin1', name: 'Helen Brandt' },
+      approvedAt: 0,
+    }),
+  );
+  const { server, admin } = await createRecordedDay({
+    organisation: { approvedPeriods },
+  });
+  const page = await openPanel(
+    admin,
+    `/approvals?from=${LAST_WEEK.startDate}&to=${LAST_WEEK.endDate}`,
+  );
+  const distance = page.getByRole('group', { name: 'Distance' });
+  await distance.getByText('0.0 km').waitFor();
+
+  await reopenPeriod(server, admin, {
+    periodId: 'period0',
+    reason: 'A late upload',
+  });
+
+  await distance.getByText('2.0 km').waitFor();
 });

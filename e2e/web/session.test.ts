@@ -44,6 +44,28 @@ test('an employee is told to use the phone app, and can sign out', async () => {
   await waitForText(page, 'Welcome back');
 });
 
+test('the admin who signs in next gets neither the last one’s page nor their data', async () => {
+  const first = await createOrganisationFixture();
+  const second = await createOrganisationFixture();
+  await first.addMember({ name: 'Ana Ruiz' });
+  const page = await openPanel(first.admin, '/people?search=ruiz', {
+    baseMap: 'none',
+  });
+  await waitForText(page, 'Ana Ruiz');
+
+  await chooseMenuItem(
+    page,
+    `${first.admin.name} ${first.admin.email}`,
+    'Sign out',
+  );
+  await page.waitForURL(url => !url.hash.includes('ruiz'));
+  await page.getByLabel('Email').fill(second.admin.email);
+  await page.keyboard.press('Tab');
+  await page.keyboard.type(`${TEST_PASSWORD}\n`);
+
+  await waitForText(page, 'Invite your first team member');
+});
+
 test('the chosen language survives a reload', async () => {
   const { admin } = await createOrganisationFixture();
   const page = await openPanel(admin, '/holidays');

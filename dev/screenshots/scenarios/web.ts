@@ -1,6 +1,11 @@
 import type { Page } from 'playwright-core';
-import { stallRequests } from '../../../e2e/support/request-faults';
+import {
+  refuseRequests,
+  stallRequests,
+} from '../../../e2e/support/request-faults';
 import { goToPath, signInToPanel } from '../../../e2e/support/web-panel';
+import { crashPage, crashShell } from '../../../e2e/web/panel-crashes';
+import type { Demo } from '../../demo/demo';
 import { createOrganisationFixture } from '../../fixtures/organisation-fixture';
 import type { ScenarioContext, Scenarios } from '../scenario';
 
@@ -13,6 +18,28 @@ Ben Clarke;Ben Clarke <Ben@brightwell.example>;
 Chloe Ward;chloe.brightwell.example;Installations
 Dev Patel;dev@brightwell.example;Roofing
 Ana Ruiz;ana@brightwell.example;`;
+
+/** Each page's name, its path, and a selector that shows it has loaded and that the page before does not match. */
+function listMainPages({ employees, calendar }: Demo) {
+  const range = `from=${calendar.flaggedDate}&to=${calendar.today}`;
+  const employeePath = `/people/${employees.maya.id}`;
+  const date = calendar.partialDate;
+  return [
+    ['live-map', '/map', 'li'],
+    ['people', '/people', 'table'],
+    ['employee', `${employeePath}/attendance?date=${date}`, 'section a'],
+    ['teams', '/teams', 'table'],
+    ['route', `${employeePath}/route?date=${date}`, '[role=timer]'],
+    ['alerts', '/alerts', 'table'],
+    ['geofences', '/geofences', 'li'],
+    ['timesheet', `/reports?type=timesheet&${range}`, 'table'],
+    ['attendance', `/attendance?month=${date}`, '[role=grid]'],
+    ['review', '/review', 'th[aria-sort]'],
+    ['settings', '/settings', 'form'],
+    ['consent', '/consent', 'table'],
+    ['approvals', '/approvals', '[role=group] + [role=group]'],
+  ] as const;
+}
 
 async function openDemo(
   { getDemo, openWebPanel }: ScenarioContext,
@@ -43,6 +70,7 @@ export const scenarios: Scenarios = {
     await page.getByLabel('Email').waitFor();
     await capture('sign-in');
     await signInToPanel(page, (await getDemo()).employees.maya, '/map');
+    await page.getByText('Use the Dayrounds app').waitFor();
     await capture('employee-notice');
   },
 
@@ -105,18 +133,17 @@ export const scenarios: Scenarios = {
   },
 
   async sizes({ getDemo, openWebPanel, capture, hasLongNames }) {
-    const { admin } = await getDemo();
+    const demo = await getDemo();
     // The two extremes: the longest text in the narrowest window, and the widest window.
     const page = await openWebPanel(
       hasLongNames ? { language: 'es-ES' } : { size: WIDE_SIZE },
     );
-    await signInToPanel(page, admin, '/map');
-    await page.getByRole('listitem').first().waitFor();
-    await capture('extreme-live-map');
-    for (const path of ['people', 'consent']) {
-      await goToPath(page, `/${path}`);
-      await page.getByRole('table').waitFor();
-      await capture(`extreme-${path}`);
+    await stallRequests(page, 'markAlertsRead');
+    await signInToPanel(page, demo.admin, '/holidays');
+    for (const [name, path, selector] of listMainPages(demo)) {
+      await goToPath(page, path);
+      await page.locator(`main ${selector}`).first().waitFor();
+      await capture(`extreme-${name}`);
     }
   },
 
@@ -128,9 +155,28 @@ export const scenarios: Scenarios = {
     await capture('live-map-empty');
     await stallRequests(page, 'firestore');
     await goToPath(page, '/consent');
+    await page
+      .getByRole('progressbar', { name: 'Loading', exact: true })
+      .waitFor();
     await capture('loading');
     await page.context().setOffline(true);
     await goToPath(page, '/alerts');
+    await page.getByRole('heading', { name: 'No connection' }).waitFor();
     await capture('offline');
+  },
+
+  async failures({ openWebPanel, capture }) {
+    const { admin } = await createOrganisationFixture();
+    const page = await openWebPanel();
+    await refuseRequests(page, 'buildReport');
+    await signInToPanel(page, admin, '/reports');
+    await page.getByText('Access refused').waitFor();
+    await capture('refused');
+    await crashPage(page);
+    await capture('page-crash');
+    await goToPath(page, '/holidays');
+    await page.getByText('No holidays yet').waitFor();
+    await crashShell(page);
+    await capture('panel-crash');
   },
 };

@@ -1,5 +1,5 @@
 import { Navigate, type RouteObject } from 'react-router';
-import { CrashPage } from '../components/feedback/CrashPage';
+import { CrashPage, PanelCrashPage } from '../components/feedback/CrashPage';
 import { AlertsPage } from '../pages/alerts/AlertsPage';
 import { AttendancePage } from '../pages/attendance/AttendancePage';
 import { ConsentPage } from '../pages/consent/ConsentPage';
@@ -56,7 +56,7 @@ const pages: RouteObject[] = [
 export const routes: RouteObject[] = [
   {
     Component: SessionGate,
-    ErrorBoundary: CrashPage,
+    ErrorBoundary: PanelCrashPage,
     // The inner boundary keeps the sidebar when a page throws.
     children: [{ ErrorBoundary: CrashPage, children: pages }],
   },

@@ -1,19 +1,31 @@
 import type { i18n } from 'i18next';
+import englishBulkInvite from './en/bulkInvite.json';
 import englishWeb from './en/web.json';
-import englishWebRecords from './en/webRecords.json';
+import englishWebPayroll from './en/webPayroll.json';
+import spanishBulkInvite from './es/bulkInvite.json';
 import spanishWeb from './es/web.json';
-import spanishWebRecords from './es/webRecords.json';
+import spanishWebPayroll from './es/webPayroll.json';
 
 declare global {
   interface TextNamespaces {
+    bulkInvite: typeof englishBulkInvite;
     web: typeof englishWeb;
-    webRecords: typeof englishWebRecords;
+    /** The pages of the sidebar's Payroll group. */
+    webPayroll: typeof englishWebPayroll;
   }
 }
 
 export const PANEL_TEXT = {
-  en: { web: englishWeb, webRecords: englishWebRecords },
-  es: { web: spanishWeb, webRecords: spanishWebRecords },
+  en: {
+    bulkInvite: englishBulkInvite,
+    web: englishWeb,
+    webPayroll: englishWebPayroll,
+  },
+  es: {
+    bulkInvite: spanishBulkInvite,
+    web: spanishWeb,
+    webPayroll: spanishWebPayroll,
+  },
 };
 
 /** Adds the namespaces that the phone app does not carry. */

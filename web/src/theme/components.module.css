@@ -52,12 +52,3 @@
 .segmentIndicator {
   background: light-dark(var(--color-control), var(--color-track));
 }
-
-.tab {
-  color: var(--color-text-secondary);
-  font-weight: 500;
-}
-
-.tab[data-active] {
-  color: var(--color-text-primary);
-}

@@ -148,7 +148,6 @@ export const mantineTheme = createTheme({
       defaultProps: { allowDeselect: false, checkIconPosition: 'right' },
     },
     Switch: { defaultProps: { size: 'md', withThumbIndicator: false } },
-    Tabs: { classNames: { tab: classes.tab } },
     Text: { defaultProps: { size: 'sm' } },
   },
 });

@@ -15,7 +15,7 @@ interface CorrectionProps {
 export function CorrectionChanges({
   correction,
 }: CorrectionProps): JSX.Element {
-  const { t } = useTranslation('webRecords');
+  const { t } = useTranslation('webPayroll');
   const { listChanges } = useAttendanceText();
   return (
     <Group style={{ rowGap: 0 }}>

@@ -1,5 +1,6 @@
 import { Drawer, Group, Stack } from '@mantine/core';
-import type { JSX, KeyboardEvent } from 'react';
+import { useWindowEvent } from '@mantine/hooks';
+import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
 import { useGetMembersQuery } from '../../../../src/redux/endpoints/people-endpoints';
@@ -9,11 +10,9 @@ import { DayDetail } from './DayDetail';
 import classes from './DayDrawer.module.css';
 import { useOpenDay } from './use-open-day';
 
-/** False for a key in a dialog that the drawer has opened, which closes first. */
-function isOwnEscape({ key, target, currentTarget }: KeyboardEvent): boolean {
-  return (
-    key === 'Escape' && target instanceof Node && currentTarget.contains(target)
-  );
+/** False while the drawer has opened a dialog, which Escape closes first. */
+function isOnlyDialog(): boolean {
+  return document.querySelectorAll('[role=dialog]').length === 1;
 }
 
 /** Shows the day of `useOpenDay` over the page. */
@@ -23,6 +22,16 @@ export function DayDrawer(): JSX.Element {
   const [openDay, setOpenDay] = useOpenDay();
   const member = useGetMembersQuery().currentData?.find(
     ({ id }) => id === openDay?.userId,
+  );
+  // The focus can be outside the drawer. Capturing runs this before a dialog closes itself.
+  useWindowEvent(
+    'keydown',
+    ({ key }) => {
+      if (key === 'Escape' && member !== undefined && isOnlyDialog()) {
+        setOpenDay(null);
+      }
+    },
+    { capture: true },
   );
 
   return (
@@ -37,7 +46,6 @@ export function DayDrawer(): JSX.Element {
       transitionProps={{ exitDuration: 0 }}
       classNames={{ content: classes.content, title: classes.title }}
       onClose={() => setOpenDay(null)}
-      onKeyDown={event => isOwnEscape(event) && setOpenDay(null)}
     >
       <Drawer.Overlay backgroundOpacity={0.3} />
       <Drawer.Content>

@@ -1,9 +1,13 @@
 import { Group, Stack, Title } from '@mantine/core';
-import type { JSX } from 'react';
+import { useState, type JSX } from 'react';
 import { z } from 'zod';
 import { dateSchema } from '../../../../domain/schemas/primitives';
 import type { User } from '../../../../domain/schemas/user';
-import { getMonthRange } from '../../../../domain/time/calendar-date';
+import {
+  getMonthRange,
+  isDateInRange,
+  type DateRange,
+} from '../../../../domain/time/calendar-date';
 import { useAttendanceDays } from '../../../../src/hooks/use-attendance-days';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
 import { useToday } from '../../../../src/hooks/use-now';
@@ -22,6 +26,21 @@ const filtersSchema = z.object({
   date: dateSchema.nullable().catch(null),
 });
 
+/** The latest date when `month` loaded. A shift that starts later must not replace a day that is being edited. */
+function useDefaultDate(
+  month: DateRange,
+  latestDate: string | undefined,
+): string | undefined {
+  const [date, setDate] = useState<string>();
+  if (date !== undefined && isDateInRange(date, month)) {
+    return date;
+  }
+  if (date !== latestDate) {
+    setDate(latestDate);
+  }
+  return latestDate;
+}
+
 /** One person's month beside the chosen day, which is at first the latest. */
 export function EmployeeAttendance({ member }: { member: User }): JSX.Element {
   const { formatDate } = useFormatters();
@@ -29,8 +48,8 @@ export function EmployeeAttendance({ member }: { member: User }): JSX.Element {
   const [filters, updateFilters] = useUrlFilters(filtersSchema);
   const month = getMonthRange(filters.date ?? filters.month ?? today);
   const query = useAttendanceDays(member, month);
-  const selectedDate =
-    query.currentData && (filters.date ?? query.currentData.at(-1)?.date);
+  const defaultDate = useDefaultDate(month, query.currentData?.at(-1)?.date);
+  const selectedDate = query.currentData && (filters.date ?? defaultDate);
 
   return (
     <Group flex={1} align="stretch" gap="xl" wrap="nowrap">

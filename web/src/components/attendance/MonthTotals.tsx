@@ -22,14 +22,14 @@ export function MonthTotals({
 }: {
   days: readonly DailyAttendance[];
 }): JSX.Element {
-  const { t } = useTranslation(['attendance', 'webRecords']);
+  const { t } = useTranslation(['attendance', 'webPayroll']);
   const { formatNumber, formatDistanceValue, distanceUnit } = useFormatters();
   const { dayCounts, workedMs, distanceKm } = sumCalendarDays(days);
 
   return (
     <Group
       role="group"
-      aria-label={t('webRecords:attendance.totals')}
+      aria-label={t('webPayroll:attendance.totals')}
       justify="space-between"
       gap="sm"
       px="lg"

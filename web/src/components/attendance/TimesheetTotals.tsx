@@ -17,7 +17,7 @@ export function TimesheetTotals({
   label,
   report,
 }: TimesheetTotalsProps): JSX.Element {
-  const { t } = useTranslation(['attendance', 'webRecords']);
+  const { t } = useTranslation(['attendance', 'webPayroll']);
   const { formatNumber, formatDistance } = useFormatters();
   const { total, secondary } = useReportSummary(report);
   const { distanceKm, workedDayCount, absentDayCount, leaveDayCount } =
@@ -29,7 +29,7 @@ export function TimesheetTotals({
       <Figure {...secondary} />
       <Figure label={t('distance')} value={formatDistance(distanceKm)} />
       <Figure
-        label={t('webRecords:reports.workedDays')}
+        label={t('webPayroll:reports.workedDays')}
         value={formatNumber(workedDayCount)}
       />
       <Figure label={t('status.absent')} value={formatNumber(absentDayCount)} />

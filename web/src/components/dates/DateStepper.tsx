@@ -17,7 +17,7 @@ interface DateStepperProps {
 
 /** Chooses a date up to today. */
 export function DateStepper({ date, onChange }: DateStepperProps): JSX.Element {
-  const { t } = useTranslation(['webRecords', 'history']);
+  const { t } = useTranslation(['web', 'history']);
   const today = useToday();
   const [typedDate, setTypedDate] = useState<string | null>(null);
   const applyDate = useDebouncedCallback((value: string) => {

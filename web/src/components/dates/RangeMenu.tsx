@@ -29,7 +29,7 @@ export function RangeMenu({
   presets = RANGE_PRESETS,
   onChange,
 }: RangeMenuProps): JSX.Element {
-  const { t } = useTranslation(['reports', 'webRecords']);
+  const { t } = useTranslation(['reports', 'webPayroll']);
   const { formatDateRange } = useFormatters();
   const today = useToday();
   const [isCustomizing, setIsCustomizing] = useState(false);
@@ -44,7 +44,7 @@ export function RangeMenu({
         <Menu.Target>
           <Button
             variant="default"
-            aria-label={t('webRecords:range.label', { range: label })}
+            aria-label={t('webPayroll:range.label', { range: label })}
             leftSection={<CalendarDays size={16} />}
             rightSection={<ChevronDown size={16} />}
           >
@@ -88,7 +88,7 @@ function CustomRangeDialog({
   onChange,
   onClose,
 }: RangeMenuProps & { onClose: () => void }): JSX.Element {
-  const { t } = useTranslation(['reports', 'webRecords']);
+  const { t } = useTranslation(['reports', 'webPayroll']);
   const form = useForm({
     resolver: zodResolver(dateRangeSchema),
     defaultValues: value,
@@ -111,12 +111,12 @@ function CustomRangeDialog({
         <TextInput
           type="date"
           data-autofocus
-          label={t('webRecords:range.start')}
+          label={t('webPayroll:range.start')}
           {...useInputProps(form.control, 'startDate')}
         />
         <TextInput
           type="date"
-          label={t('webRecords:range.end')}
+          label={t('webPayroll:range.end')}
           {...useInputProps(form.control, 'endDate')}
         />
       </Group>

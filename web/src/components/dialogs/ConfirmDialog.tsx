@@ -28,11 +28,16 @@ export function ConfirmDialog({
   }, setError);
 
   return (
-    <Dialog {...dialogProps}>
+    <Dialog {...dialogProps} isPending={confirmation.isPending}>
       {children}
       <ErrorNotice error={error} />
       <Group justify="end" gap="xs" mt="xs">
-        <Button variant="default" data-autofocus onClick={dialogProps.onClose}>
+        <Button
+          variant="default"
+          data-autofocus
+          disabled={confirmation.isPending}
+          onClick={dialogProps.onClose}
+        >
           {t('cancel')}
         </Button>
         <Button

@@ -8,6 +8,8 @@ export interface DialogProps extends Pick<
 > {
   title: string;
   message?: string;
+  /** Keeps the dialog open, so that it can show the failure of its request. */
+  isPending?: boolean;
 }
 
 /** The focused element, or its menu's button, because a menu item is gone by the time the dialog closes. */
@@ -22,6 +24,8 @@ function findOpener(): Element | null {
 /** Open for as long as it is mounted. Focus then returns to the control that opened it. */
 export function Dialog({
   message,
+  isPending = false,
+  onClose,
   children,
   ...modalProps
 }: DialogProps): JSX.Element {
@@ -40,7 +44,8 @@ export function Dialog({
     <Modal
       opened
       size={480}
-      closeButtonProps={{ 'aria-label': t('close') }}
+      closeButtonProps={{ 'aria-label': t('close'), disabled: isPending }}
+      onClose={() => !isPending && onClose()}
       {...modalProps}
     >
       <Stack>

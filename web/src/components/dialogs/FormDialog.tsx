@@ -2,6 +2,7 @@ import { Button, Group } from '@mantine/core';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FormSubmit } from '../../../../src/hooks/use-form-submit';
+import { useUnsavedChangesBlocker } from '../../hooks/use-unsaved-changes-blocker';
 import { ErrorNotice } from '../feedback/Notice';
 import { Form } from '../forms/Form';
 import { Dialog, type DialogProps } from './Dialog';
@@ -10,7 +11,7 @@ import { DiscardDialog } from './DiscardDialog';
 interface FormDialogProps extends DialogProps {
   submitLabel: string;
   submission: FormSubmit;
-  /** Closing asks first while this is true. */
+  /** Closing, and leaving the page, ask first while this is true. */
   isDirty: boolean;
 }
 
@@ -23,13 +24,26 @@ export function FormDialog({
   ...dialogProps
 }: FormDialogProps): JSX.Element {
   const { t } = useTranslation();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const requestClose = isDirty ? () => setIsConfirmingDiscard(true) : onClose;
+  const blocker = useUnsavedChangesBlocker(isDirty);
+  const [isCloseRequested, setIsCloseRequested] = useState(false);
+  const isConfirmingDiscard = isCloseRequested || blocker.state === 'blocked';
+  const requestClose = isDirty ? () => setIsCloseRequested(true) : onClose;
+
+  function discardChanges(): void {
+    blocker.proceed?.();
+    onClose();
+  }
+
+  function keepEditing(): void {
+    blocker.reset?.();
+    setIsCloseRequested(false);
+  }
 
   return (
     <>
       <Dialog
         {...dialogProps}
+        isPending={submission.isSubmitting}
         closeOnEscape={!isConfirmingDiscard}
         onClose={requestClose}
       >
@@ -37,7 +51,11 @@ export function FormDialog({
           {children}
           <ErrorNotice error={submission.formError} />
           <Group justify="end" gap="xs" mt="xs">
-            <Button variant="default" onClick={requestClose}>
+            <Button
+              variant="default"
+              disabled={submission.isSubmitting}
+              onClick={requestClose}
+            >
               {t('cancel')}
             </Button>
             <Button type="submit" loading={submission.isSubmitting}>
@@ -47,10 +65,7 @@ export function FormDialog({
         </Form>
       </Dialog>
       {isConfirmingDiscard && (
-        <DiscardDialog
-          onDiscard={onClose}
-          onKeepEditing={() => setIsConfirmingDiscard(false)}
-        />
+        <DiscardDialog onDiscard={discardChanges} onKeepEditing={keepEditing} />
       )}
     </>
   );

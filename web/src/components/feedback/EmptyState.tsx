@@ -8,6 +8,8 @@ interface EmptyStateProps {
   icon: LucideIcon;
   tone?: Tone;
   title: string;
+  /** 1 where it replaces the whole page. */
+  titleOrder?: 1 | 2;
   message?: string;
   /** The next action. */
   children?: ReactNode;
@@ -17,6 +19,7 @@ export function EmptyState({
   icon: Icon,
   tone = 'accent',
   title,
+  titleOrder = 2,
   message,
   children,
 }: EmptyStateProps): JSX.Element {
@@ -25,7 +28,7 @@ export function EmptyState({
       <ThemeIcon variant="light" color={tone} size={64} radius={32} mb="sm">
         <Icon size={28} />
       </ThemeIcon>
-      <Title order={2} size="h3">
+      <Title order={titleOrder} size="h3">
         {title}
       </Title>
       {message && (

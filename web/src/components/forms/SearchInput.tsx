@@ -1,21 +1,20 @@
 import { TextInput, type TextInputProps } from '@mantine/core';
 import { Search } from 'lucide-react';
 import { useState, type JSX } from 'react';
+import { searchFilterSchema, useUrlFilters } from '../../hooks/use-url-filters';
 
 interface SearchInputProps extends Pick<TextInputProps, 'w' | 'flex'> {
   label: string;
-  value: string;
-  onChange: (value: string) => void;
 }
 
+/** Edits the URL's `search`, which a page reads with `searchFilterSchema`. */
 export function SearchInput({
   label,
-  value,
-  onChange,
   w = 280,
   flex,
 }: SearchInputProps): JSX.Element {
-  // `value` follows the URL a moment later, which would drop fast keystrokes.
+  const [{ search }, updateFilters] = useUrlFilters(searchFilterSchema);
+  // `search` follows the URL a moment later, which would drop fast keystrokes.
   const [typedText, setTypedText] = useState<string | null>(null);
   return (
     <TextInput
@@ -25,10 +24,10 @@ export function SearchInput({
       aria-label={label}
       placeholder={label}
       leftSection={<Search size={16} />}
-      value={typedText ?? value}
+      value={typedText ?? search}
       onChange={({ currentTarget }) => {
         setTypedText(currentTarget.value);
-        onChange(currentTarget.value);
+        updateFilters({ search: currentTarget.value });
       }}
       onBlur={() => setTypedText(null)}
     />

@@ -1,6 +1,5 @@
-import { useWindowEvent } from '@mantine/hooks';
 import type { JSX } from 'react';
-import { useBlocker } from 'react-router';
+import { useUnsavedChangesBlocker } from '../../hooks/use-unsaved-changes-blocker';
 import { DiscardDialog } from '../dialogs/DiscardDialog';
 
 /** Asks before a link, a reload or closing the tab loses what was typed. */
@@ -9,15 +8,7 @@ export function UnsavedChangesGuard({
 }: {
   isDirty: boolean;
 }): JSX.Element | null {
-  const blocker = useBlocker(
-    ({ currentLocation, nextLocation }) =>
-      isDirty && currentLocation.pathname !== nextLocation.pathname,
-  );
-  useWindowEvent('beforeunload', event => {
-    if (isDirty) {
-      event.preventDefault();
-    }
-  });
+  const blocker = useUnsavedChangesBlocker(isDirty);
   return blocker.state === 'blocked' ? (
     <DiscardDialog
       onDiscard={() => blocker.proceed()}

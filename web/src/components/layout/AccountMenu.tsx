@@ -4,13 +4,12 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '../../../../domain/schemas/primitives';
 import { useProfile } from '../../../../src/hooks/use-profile';
-import { useToastAction } from '../../../../src/hooks/use-toast';
 import { updatePreferences } from '../../../../src/redux/slices/preferences-slice';
 import {
   useStoreDispatch,
   useStoreSelector,
 } from '../../../../src/redux/store-hooks';
-import { usePanel } from '../../hooks/use-panel';
+import { useSignOut } from '../../hooks/use-sign-out';
 import { PersonAvatar } from '../people/PersonAvatar';
 import classes from './Sidebar.module.css';
 
@@ -44,7 +43,7 @@ export function AccountMenu(): JSX.Element {
   const { user } = useProfile();
   const preferences = useStoreSelector(state => state.preferences);
   const dispatch = useStoreDispatch();
-  const signOut = useToastAction(usePanel().session.signOut);
+  const signOut = useSignOut();
 
   return (
     <Menu position="top-start" width="target" withinPortal={false}>
@@ -87,10 +86,7 @@ export function AccountMenu(): JSX.Element {
           />
         ))}
         <Menu.Divider />
-        <Menu.Item
-          leftSection={<LogOut size={16} />}
-          onClick={() => signOut.run()}
-        >
+        <Menu.Item leftSection={<LogOut size={16} />} onClick={signOut}>
           {t('signOut.title')}
         </Menu.Item>
       </Menu.Dropdown>

@@ -26,7 +26,7 @@ export const RouteTimeline = memo(function RouteTimeline({
   currentIndex,
   onSeek,
 }: RouteTimelineProps): JSX.Element {
-  const { t } = useTranslation('webRecords');
+  const { t } = useTranslation('web');
   const { describeItem } = useRouteText();
   const listRef = useRef<HTMLOListElement>(null);
   useEffect(() => {

@@ -26,7 +26,7 @@ interface DataTableProps<Row> {
   rows: readonly Row[];
   getRowKey: (row: Row) => string;
   /** A column's key, with a leading `-` for descending. Default: the order of `rows`. */
-  defaultSort?: string;
+  defaultSort?: string | null;
   rowHeight?: number;
   /** A narrower table scrolls sideways. */
   minWidth?: number;
@@ -103,16 +103,16 @@ export function DataTable<Row>({
   columns,
   rows,
   getRowKey,
-  defaultSort,
+  defaultSort = null,
   rowHeight = 56,
   minWidth,
   onRowClick,
 }: DataTableProps<Row>): JSX.Element {
   const [filters, updateFilters] = useUrlFilters(sortSchema);
-  const sort = filters.sort ?? defaultSort ?? null;
-  const getSortValue = columns.find(
-    ({ key }) => getDirection(key, sort) !== 'none',
-  )?.getSortValue;
+  const findSortValueGetter = (sort: string | null) =>
+    columns.find(({ key }) => getDirection(key, sort) !== 'none')?.getSortValue;
+  const sort = findSortValueGetter(filters.sort) ? filters.sort : defaultSort;
+  const getSortValue = findSortValueGetter(sort);
   const sortedRows = getSortValue
     ? sortRows(rows, getSortValue, sort?.startsWith('-') ?? false)
     : rows;

@@ -3,7 +3,6 @@ import { Bell, LogIn, LogOut, Route } from 'lucide-react';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { z } from 'zod';
 import {
   isAlertUnread,
   type AlertGroup,
@@ -23,12 +22,10 @@ import { SearchInput } from '../../components/forms/SearchInput';
 import { Page } from '../../components/layout/Page';
 import { PersonCell } from '../../components/people/PersonCell';
 import { DataTable, type Column } from '../../components/table/DataTable';
-import { useUrlFilters } from '../../hooks/use-url-filters';
+import { searchFilterSchema, useUrlFilters } from '../../hooks/use-url-filters';
 
 /** An alert with the calendar date of its group. */
 type AlertRow = GeofenceEvent & { date: string };
-
-const filterSchema = z.object({ search: z.string().catch('') });
 
 function EventCell({
   alert: { type, geofenceName },
@@ -108,7 +105,7 @@ function useColumns(unreadSince: number): Column<AlertRow>[] {
 
 export function AlertsPage(): JSX.Element {
   const { t } = useTranslation(['alerts', 'web']);
-  const [{ search }, updateFilters] = useUrlFilters(filterSchema);
+  const [{ search }, , clearSearch] = useUrlFilters(searchFilterSchema);
   const { query, unreadSince, hasMore, loadMore } = useAlertInbox();
   const columns = useColumns(unreadSince);
 
@@ -134,11 +131,7 @@ export function AlertsPage(): JSX.Element {
     return (
       <>
         <Group justify="space-between">
-          <SearchInput
-            label={t('web:alerts.search')}
-            value={search}
-            onChange={text => updateFilters({ search: text })}
-          />
+          <SearchInput label={t('web:alerts.search')} />
           {(hasMore || query.isFetching) && (
             <Button
               variant="default"
@@ -150,7 +143,7 @@ export function AlertsPage(): JSX.Element {
           )}
         </Group>
         {rows.length === 0 ? (
-          <NoMatches onClear={() => updateFilters({ search: '' })} />
+          <NoMatches onClear={clearSearch} />
         ) : (
           <DataTable
             label={t('title')}

@@ -97,7 +97,7 @@
   width: 1.875rem;
 }
 
-.grid :nth-child(1 of .count) {
+:not(.count) + .count {
   border-left: 1px solid var(--color-border);
 }
 

@@ -22,16 +22,15 @@ import { QueryState } from '../../components/feedback/QueryState';
 import { SearchInput } from '../../components/forms/SearchInput';
 import { TeamSelect } from '../../components/forms/TeamSelect';
 import { Page } from '../../components/layout/Page';
-import { useUrlFilters } from '../../hooks/use-url-filters';
+import { searchFilterSchema, useUrlFilters } from '../../hooks/use-url-filters';
 import { AttendanceGrid } from './AttendanceGrid';
 import { useTeamMonth, type MemberMonth } from './use-team-month';
 
 const SKELETON_HEIGHTS = [72, 48, 48, 48, 48, 48];
 
-const filtersSchema = z.object({
+const filtersSchema = searchFilterSchema.extend({
   month: dateSchema.nullable().catch(null),
   team: idSchema.nullable().catch(null),
-  search: z.string().catch(''),
 });
 
 /** As in reports, a team has the days on which a person belonged to it. */
@@ -41,10 +40,11 @@ function filterRows(
 ): MemberMonth[] {
   return rows
     .filter(({ member }) => matchesSearch(member.name, search))
-    .map(({ member, days }) => ({
-      member,
-      days: days.filter(day => team === null || day.teamId === team),
-    }))
+    .map(row =>
+      team === null
+        ? row
+        : { ...row, days: row.days.filter(day => day.teamId === team) },
+    )
     .filter(({ days }) => days.length > 0);
 }
 
@@ -53,7 +53,7 @@ export function AttendancePage(): JSX.Element {
     'attendance',
     'liveMap',
     'reports',
-    'webRecords',
+    'webPayroll',
   ]);
   const today = useToday();
   const [filters, updateFilters] = useUrlFilters(filtersSchema);
@@ -63,7 +63,7 @@ export function AttendancePage(): JSX.Element {
   return (
     <Page
       title={t('title')}
-      description={t('webRecords:attendance.description')}
+      description={t('webPayroll:attendance.description')}
     >
       <Group justify="space-between" gap="xs">
         <MonthStepper
@@ -71,12 +71,7 @@ export function AttendancePage(): JSX.Element {
           onChange={startDate => updateFilters({ month: startDate })}
         />
         <Group gap="xs">
-          <SearchInput
-            w={220}
-            label={t('liveMap:search')}
-            value={filters.search}
-            onChange={search => updateFilters({ search })}
-          />
+          <SearchInput w={220} label={t('liveMap:search')} />
           <TeamSelect
             w={180}
             aria-label={t('reports:column.team')}
@@ -92,7 +87,7 @@ export function AttendancePage(): JSX.Element {
           if (rows.length > 0) {
             return <TeamMonth month={month} rows={rows} />;
           }
-          return filters.search === '' ? (
+          return allRows.every(({ days }) => days.length === 0) ? (
             <NoWorkDays />
           ) : (
             <NoMatches
@@ -113,7 +108,7 @@ function TeamMonth({
   month: DateRange;
   rows: readonly MemberMonth[];
 }): JSX.Element {
-  const { t } = useTranslation(['attendance', 'reports', 'webRecords']);
+  const { t } = useTranslation(['attendance', 'reports', 'webPayroll']);
   const hintId = useId();
   return (
     <>
@@ -129,7 +124,7 @@ function TeamMonth({
         <FlagSymbol size={12} />
         {t('flagged')}
         <Text id={hintId} size="xs" ml="auto">
-          {t('webRecords:attendance.keyboardHint')}
+          {t('webPayroll:attendance.keyboardHint')}
         </Text>
       </Group>
       <AttendanceGrid month={month} rows={rows} hintId={hintId} />

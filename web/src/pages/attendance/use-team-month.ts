@@ -6,17 +6,14 @@ import {
 } from '../../../../domain/attendance/list-attendance-days';
 import type { Attendance } from '../../../../domain/schemas/attendance';
 import type { User } from '../../../../domain/schemas/user';
-import {
-  addDays,
-  isDateInRange,
-  type DateRange,
-} from '../../../../domain/time/calendar-date';
+import { addDays, type DateRange } from '../../../../domain/time/calendar-date';
+import { toInstant, toLocalDate } from '../../../../domain/time/time-zone';
 import {
   combineQueries,
   replaceQueryData,
   type Query,
 } from '../../../../src/hooks/combine-queries';
-import { useNow, useToday } from '../../../../src/hooks/use-now';
+import { useNow } from '../../../../src/hooks/use-now';
 import { useProfile } from '../../../../src/hooks/use-profile';
 import { useGetAttendanceQuery } from '../../../../src/redux/endpoints/attendance-endpoints';
 import { useGetMembersQuery } from '../../../../src/redux/endpoints/people-endpoints';
@@ -47,13 +44,12 @@ function listMemberDays(
   }));
 }
 
-/** Every member's days in `range`, in the order of the members. */
-function useMemberDays({
-  startDate,
-  endDate,
-}: DateRange): Query<MemberMonth[]> {
+/** Every member's days in `range` as they are at `now`, in the order of the members. */
+function useMemberDays(
+  { startDate, endDate }: DateRange,
+  now: number,
+): Query<MemberMonth[]> {
   const { organisation } = useProfile();
-  const now = useNow();
   const membersQuery = useGetMembersQuery();
   const revisionsQuery = useGetSettingsRevisionsQuery();
   const recordsQuery = useGetAttendanceQuery({
@@ -85,24 +81,40 @@ function useMemberDays({
   );
 }
 
+function clampDate(date: string, { startDate, endDate }: DateRange): string {
+  if (date < startDate) {
+    return startDate;
+  }
+  return date > endDate ? endDate : date;
+}
+
 /**
- * Every member's days in `month`. Uploads change the last two dates all day, so
- * those have their own listener, and the rest of the month is not derived again.
+ * Every member's days in `month`. Uploads and the clock change the last two dates
+ * all day, so those have their own listener, and the rest is not derived again.
  */
 export function useTeamMonth(month: DateRange): Query<MemberMonth[]> {
-  const yesterday = addDays(useToday(), -1);
-  const splitDate = isDateInRange(yesterday, month) ? yesterday : month.endDate;
-  const query = combineQueries({
-    earlier: useMemberDays({ ...month, endDate: addDays(splitDate, -1) }),
-    recent: useMemberDays({ ...month, startDate: splitDate }),
-  });
-  const { earlier, recent = [] } = query.currentData ?? {};
-
-  return replaceQueryData(
-    query,
-    earlier?.map(({ member, days }, index) => ({
-      member,
-      days: [...days, ...(recent[index]?.days ?? [])],
-    })),
+  const { timeZone } = useProfile().organisation;
+  const now = useNow();
+  const today = toLocalDate(now, timeZone);
+  const splitDate = clampDate(addDays(today, -1), month);
+  // A shift lasts at most a day, so each of these had ended when today began.
+  const earlierQuery = useMemberDays(
+    { ...month, endDate: addDays(splitDate, -1) },
+    toInstant(today, '00:00', timeZone),
   );
+  const recentQuery = useMemberDays({ ...month, startDate: splitDate }, now);
+  const earlier = earlierQuery.currentData;
+  const recent = recentQuery.currentData;
+
+  // A row keeps its identity through a search, so that `GridRow` does not render again.
+  const rows = useMemo(
+    () =>
+      recent &&
+      earlier?.map(({ member, days }, index) => ({
+        member,
+        days: [...days, ...(recent[index]?.days ?? [])],
+      })),
+    [earlier, recent],
+  );
+  return replaceQueryData(combineQueries({ earlierQuery, recentQuery }), rows);
 }

@@ -1,4 +1,4 @@
-import { Button, Group, Select } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import { ShieldAlert, ShieldCheck } from 'lucide-react';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import {
   listConsentRecords,
   type ConsentRecord,
 } from '../../../../domain/admin/consent-records';
-import { matchesSearch } from '../../../../domain/text-search';
+import { createMemberMatcher } from '../../../../domain/admin/members';
 import { combineQueries } from '../../../../src/hooks/combine-queries';
 import { useProfile } from '../../../../src/hooks/use-profile';
 import { useToast } from '../../../../src/hooks/use-toast';
@@ -17,9 +17,10 @@ import { useRequestReconsentMutation } from '../../../../src/redux/endpoints/set
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { EmptyState, NoMatches } from '../../components/feedback/EmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
+import { FilterSelect } from '../../components/forms/FilterSelect';
 import { SearchInput } from '../../components/forms/SearchInput';
 import { Page } from '../../components/layout/Page';
-import { useUrlFilters } from '../../hooks/use-url-filters';
+import { searchFilterSchema, useUrlFilters } from '../../hooks/use-url-filters';
 import { ConsentTable } from './ConsentTable';
 
 const statusSchema = z.enum([
@@ -30,8 +31,7 @@ const statusSchema = z.enum([
   'replaced',
 ]);
 
-const filterSchema = z.object({
-  search: z.string().catch(''),
+const filterSchema = searchFilterSchema.extend({
   status: statusSchema.catch('all'),
 });
 
@@ -71,7 +71,7 @@ function ConsentRecords({
   records: ConsentRecord[];
 }): JSX.Element {
   const { t } = useTranslation(['people', 'web']);
-  const [filters, updateFilters] = useUrlFilters(filterSchema);
+  const [filters, updateFilters, clearFilters] = useUrlFilters(filterSchema);
   if (records.length === 0) {
     return (
       <EmptyState
@@ -81,35 +81,30 @@ function ConsentRecords({
       />
     );
   }
+  const matchesMember = createMemberMatcher(filters.search);
   const matches = records.filter(
     ({ user, status }) =>
       (filters.status === 'all' || filters.status === status) &&
-      matchesSearch(`${user.name} ${user.email}`, filters.search),
+      matchesMember(user),
   );
   return (
     <>
       <Group gap="xs">
-        <SearchInput
-          label={t('search')}
-          value={filters.search}
-          onChange={search => updateFilters({ search })}
-        />
-        <Select
-          w={180}
-          aria-label={t('consent.statusLabel')}
-          data={statusSchema.options.map(value => ({
-            value,
-            label:
-              value === 'all'
-                ? t('web:consent.allStatuses')
-                : t(`consent.status.${value}`),
-          }))}
+        <SearchInput label={t('search')} />
+        <FilterSelect
+          label={t('consent.statusLabel')}
+          options={statusSchema.options}
+          getOptionLabel={status =>
+            status === 'all'
+              ? t('web:consent.allStatuses')
+              : t(`consent.status.${status}`)
+          }
           value={filters.status}
-          onChange={status => updateFilters({ status: status ?? 'all' })}
+          onChange={status => updateFilters({ status })}
         />
       </Group>
       {matches.length === 0 ? (
-        <NoMatches onClear={() => updateFilters(filterSchema.parse({}))} />
+        <NoMatches onClear={clearFilters} />
       ) : (
         <ConsentTable records={matches} />
       )}

@@ -1,4 +1,4 @@
-import { Button, Table, Text } from '@mantine/core';
+import { Button, Table } from '@mantine/core';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ConsentRecord } from '../../../../domain/admin/consent-records';
@@ -8,6 +8,7 @@ import { Dialog } from '../../components/dialogs/Dialog';
 import { ConsentBadge } from '../../components/people/ConsentBadge';
 import { PersonCell } from '../../components/people/PersonCell';
 import { DataTable, type Column } from '../../components/table/DataTable';
+import { EmptyCell } from '../../components/table/EmptyCell';
 
 const NUMERIC_TERMS = [
   'intervalSec',
@@ -73,7 +74,7 @@ function useColumns(
       width: 150,
       getSortValue: ({ consent }) => consent[key],
       render: ({ consent: { [key]: instant } }) =>
-        instant === null ? <Text c="dimmed">–</Text> : formatDateTime(instant),
+        instant === null ? <EmptyCell /> : formatDateTime(instant),
     }),
   );
   return [

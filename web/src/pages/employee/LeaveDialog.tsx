@@ -3,7 +3,7 @@ import { Plus, Trash } from 'lucide-react';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listLeaveNewestFirst } from '../../../../domain/admin/members';
-import type { LeavePeriod } from '../../../../domain/schemas/user';
+import type { LeavePeriod, User } from '../../../../domain/schemas/user';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
 import { useLeaveForm } from '../../../../src/hooks/use-time-off-forms';
 import { useRemoveLeaveMutation } from '../../../../src/redux/endpoints/settings-endpoints';
@@ -11,9 +11,13 @@ import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { Dialog } from '../../components/dialogs/Dialog';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { useInputProps } from '../../components/forms/use-input-props';
-import type { MemberDialogProps } from './MemberDialogs';
 
-function AddLeaveDialog({ member, onClose }: MemberDialogProps): JSX.Element {
+interface LeaveDialogProps {
+  member: User;
+  onClose: () => void;
+}
+
+function AddLeaveDialog({ member, onClose }: LeaveDialogProps): JSX.Element {
   const { t } = useTranslation(['people', 'common']);
   const { form, submission, setStartDate } = useLeaveForm(member.id, onClose);
   return (
@@ -52,7 +56,7 @@ function AddLeaveDialog({ member, onClose }: MemberDialogProps): JSX.Element {
 export function LeaveDialog({
   member,
   onClose,
-}: MemberDialogProps): JSX.Element {
+}: LeaveDialogProps): JSX.Element {
   const { t } = useTranslation('people');
   const { formatDateRange } = useFormatters();
   const [removeLeave] = useRemoveLeaveMutation();

@@ -1,7 +1,8 @@
 import { Button, Group } from '@mantine/core';
 import { ChevronDown } from 'lucide-react';
-import type { JSX, ReactNode } from 'react';
+import { useState, type JSX, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { MemberAction } from '../../../../domain/admin/members';
 import type { User } from '../../../../domain/schemas/user';
 import { useConsentSummary } from '../../../../src/hooks/use-consent-summary';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
@@ -13,6 +14,7 @@ import { BatteryLevel } from '../../components/people/BatteryLevel';
 import { ConsentBadge } from '../../components/people/ConsentBadge';
 import { MemberStatusBadge } from '../../components/people/MemberStatusBadge';
 import { PersonAvatar } from '../../components/people/PersonAvatar';
+import { MemberActionDialog } from './MemberActionDialog';
 import { MemberMenu } from './MemberMenu';
 
 function ConsentSummary({ member }: { member: User }): JSX.Element | undefined {
@@ -33,6 +35,7 @@ export function MemberPage({
   const { t } = useTranslation(['web', 'liveMap']);
   const { formatLastSeen } = useFormatters();
   const describeMember = useMemberDescription();
+  const [openAction, setOpenAction] = useState<MemberAction | null>(null);
   const now = useNow();
   const livePerson = useLivePeople(now).currentData?.find(
     ({ user }) => user.id === member.id,
@@ -68,10 +71,18 @@ export function MemberPage({
               {t('columns.actions')}
             </Button>
           }
+          onChoose={setOpenAction}
         />
       }
     >
       {children}
+      {openAction !== null && (
+        <MemberActionDialog
+          action={openAction}
+          member={member}
+          onClose={() => setOpenAction(null)}
+        />
+      )}
     </Page>
   );
 }

@@ -10,7 +10,6 @@ import { Building2, Plus, Radar } from 'lucide-react';
 import { useMemo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { z } from 'zod';
 import { GEOFENCE_SWITCHES } from '../../../../domain/admin/form-schemas';
 import { getBounds } from '../../../../domain/geo/coordinate';
 import type { Geofence } from '../../../../domain/schemas/geofence';
@@ -25,9 +24,7 @@ import { MapPage, PageHeader } from '../../components/layout/Page';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { GeofenceAreas } from '../../components/map/GeofenceAreas';
 import { MapView } from '../../components/map/MapView';
-import { useUrlFilters } from '../../hooks/use-url-filters';
-
-const filterSchema = z.object({ search: z.string().catch('') });
+import { searchFilterSchema, useUrlFilters } from '../../hooks/use-url-filters';
 
 const ROW_HEIGHT = 68;
 
@@ -65,7 +62,7 @@ function GeofenceRow({ geofence }: { geofence: Geofence }): JSX.Element {
 
 export function GeofencesPage(): JSX.Element {
   const { t } = useTranslation(['geofences', 'web']);
-  const [{ search }, updateFilters] = useUrlFilters(filterSchema);
+  const [{ search }, , clearSearch] = useUrlFilters(searchFilterSchema);
   const query = useGetGeofencesQuery();
   const matches = useMemo(
     () =>
@@ -91,15 +88,10 @@ export function GeofencesPage(): JSX.Element {
     return (
       <>
         <Box my={4}>
-          <SearchInput
-            w="100%"
-            label={t('search')}
-            value={search}
-            onChange={text => updateFilters({ search: text })}
-          />
+          <SearchInput w="100%" label={t('search')} />
         </Box>
         {matches.length === 0 ? (
-          <NoMatches onClear={() => updateFilters({ search: '' })} />
+          <NoMatches onClear={clearSearch} />
         ) : (
           <VirtualList
             label={t('title')}

@@ -40,14 +40,14 @@ function ListInput({
   text: string;
   onChange: (text: string) => void;
 }): JSX.Element {
-  const { t } = useTranslation('web');
+  const { t } = useTranslation('bulkInvite');
   const { showToast } = useToast();
   const resetFileInput = useRef<() => void>(null);
   const loadFile = useToastAction(async (file: File) => {
     const fileText = await file.text();
     onChange(fileText);
     if (fileText.trim() === '') {
-      showToast(t('bulkInvite.listProblems.noRows'), 'warning');
+      showToast(t('listProblems.noRows'), 'warning');
     }
     // Choosing the same file again, after correcting it, must read it again.
     resetFileInput.current?.();
@@ -55,9 +55,9 @@ function ListInput({
   return (
     <>
       <Textarea
-        label={t('bulkInvite.list')}
-        description={t('bulkInvite.hint')}
-        placeholder={t('bulkInvite.example')}
+        label={t('list')}
+        description={t('hint')}
+        placeholder={t('example')}
         rows={12}
         wrap="off"
         spellCheck={false}
@@ -75,7 +75,7 @@ function ListInput({
             variant="default"
             leftSection={<FileUp size={16} />}
           >
-            {t('bulkInvite.chooseFile')}
+            {t('chooseFile')}
           </Button>
         )}
       </FileButton>
@@ -90,13 +90,13 @@ function Preview({
   rows: PreviewRow[];
   readyCount: number;
 }): JSX.Element {
-  const { t } = useTranslation('web');
+  const { t } = useTranslation('bulkInvite');
   if (rows.length === 0) {
     return (
       <EmptyState
         icon={ListChecks}
-        title={t('bulkInvite.emptyTitle')}
-        message={t('bulkInvite.emptyMessage')}
+        title={t('emptyTitle')}
+        message={t('emptyMessage')}
       />
     );
   }
@@ -106,19 +106,17 @@ function Preview({
     <>
       <Group role="status" gap={6}>
         <Title order={2} size="h3" mr="auto">
-          {t('bulkInvite.preview')}
+          {t('preview')}
         </Title>
-        {sentCount > 0 && (
-          <Badge>{t('bulkInvite.sentCount', { count: sentCount })}</Badge>
-        )}
+        {sentCount > 0 && <Badge>{t('sentCount', { count: sentCount })}</Badge>}
         {readyCount > 0 && (
           <Badge color="neutral">
-            {t('bulkInvite.readyCount', { count: readyCount })}
+            {t('readyCount', { count: readyCount })}
           </Badge>
         )}
         {skippedCount > 0 && (
           <Badge color="danger">
-            {t('bulkInvite.skippedCount', { count: skippedCount })}
+            {t('skippedCount', { count: skippedCount })}
           </Badge>
         )}
       </Group>
@@ -134,7 +132,7 @@ function BulkInviteEditor({
   teams: Team[];
   members: User[];
 }): JSX.Element {
-  const { t } = useTranslation(['web', 'people']);
+  const { t } = useTranslation(['bulkInvite', 'people']);
   const [text, setText] = useState('');
   const [defaultTeamId, setDefaultTeamId] = useState<string | null>(null);
   const { resultsByEmail, isSending, send } = useBulkSending();
@@ -145,15 +143,23 @@ function BulkInviteEditor({
     [list, teams, members],
   );
 
-  const defaultTeam = teams.find(({ id }) => id === defaultTeamId) ?? null;
-  const rows = checkedRows.map(row => ({
-    ...row,
-    team: row.team ?? defaultTeam,
-    result: row.problem === null ? resultsByEmail.get(row.email) : undefined,
-  }));
+  const rows = checkedRows.map(row => {
+    const result =
+      row.problem === null ? resultsByEmail.get(row.email) : undefined;
+    const teamId = isSent(result)
+      ? result.invite.teamId
+      : (row.team?.id ?? defaultTeamId);
+    return {
+      ...row,
+      team: teams.find(({ id }) => id === teamId) ?? null,
+      result,
+    };
+  });
   const recipients = rows
     .filter(({ problem, result }) => problem === null && result === undefined)
     .map(({ email, team }) => ({ email, teamId: team?.id ?? null }));
+  const isFinished =
+    recipients.length === 0 && rows.some(({ result }) => isSent(result));
 
   return (
     <Group flex={1} align="stretch" gap="xl" wrap="nowrap">
@@ -162,7 +168,7 @@ function BulkInviteEditor({
           <Stack>
             <ListInput text={text} onChange={setText} />
             <TeamSelect
-              label={t('bulkInvite.defaultTeam')}
+              label={t('defaultTeam')}
               nullLabel={t('people:groups.noTeam')}
               value={defaultTeamId}
               onChange={setDefaultTeamId}
@@ -175,13 +181,13 @@ function BulkInviteEditor({
           loading={isSending}
           onClick={() => send(recipients)}
         >
-          {t('bulkInvite.send', { count: recipients.length })}
+          {t('send', { count: recipients.length })}
         </Button>
       </Stack>
       <Stack flex={1} miw={0} gap="xs">
         {'problem' in list ? (
           <Notice tone="danger" icon={CircleAlert}>
-            {t(`bulkInvite.listProblems.${list.problem}`, {
+            {t(`listProblems.${list.problem}`, {
               limit: LIMITS.invitesPerDay,
             })}
           </Notice>
@@ -189,20 +195,20 @@ function BulkInviteEditor({
           <Preview rows={rows} readyCount={recipients.length} />
         )}
       </Stack>
-      <UnsavedChangesGuard isDirty={recipients.length > 0} />
+      <UnsavedChangesGuard isDirty={text.trim() !== '' && !isFinished} />
     </Group>
   );
 }
 
 export function BulkInvitePage(): JSX.Element {
-  const { t } = useTranslation(['web', 'people']);
+  const { t } = useTranslation(['bulkInvite', 'people']);
   const query = combineQueries({
     teams: useGetTeamsQuery(),
     members: useGetMembersQuery(),
   });
   return (
     <Page
-      title={t('bulkInvite.title')}
+      title={t('title')}
       description={`${t('people:invite.subtitle', { days: LIMITS.inviteValidityDays })} ${t('people:invite.assurance')}`}
       leading={<BackLink path={PATHS.invites} />}
     >

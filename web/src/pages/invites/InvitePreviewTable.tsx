@@ -29,7 +29,7 @@ function ProblemText({
 }: {
   problem: RowProblem | Failure;
 }): JSX.Element {
-  const { t } = useTranslation(['web', 'errors']);
+  const { t } = useTranslation(['bulkInvite', 'errors']);
   const { reason } = problem;
   return (
     <StatusText
@@ -37,7 +37,7 @@ function ProblemText({
       text={
         isErrorReason(reason)
           ? t(`errors:${reason}`)
-          : t(`bulkInvite.rowProblems.${reason}`, {
+          : t(`rowProblems.${reason}`, {
               detail: 'detail' in problem ? problem.detail : '',
             })
       }
@@ -50,14 +50,14 @@ function RowStatus({
 }: {
   row: PreviewRow;
 }): JSX.Element {
-  const { t } = useTranslation(['web', 'people']);
+  const { t } = useTranslation(['bulkInvite', 'people']);
   if (isSent(result)) {
     return result.isMailSent ? (
       <Badge leftSection={<Check size={13} />}>{t('people:invite.sent')}</Badge>
     ) : (
       <StatusText
         tone="warning"
-        text={t('bulkInvite.mailFailed', {
+        text={t('mailFailed', {
           code: formatInviteCode(result.invite.code),
         })}
       />
@@ -67,7 +67,7 @@ function RowStatus({
   return failure ? (
     <ProblemText problem={failure} />
   ) : (
-    <Badge color="neutral">{t('bulkInvite.ready')}</Badge>
+    <Badge color="neutral">{t('ready')}</Badge>
   );
 }
 
@@ -76,11 +76,11 @@ export function InvitePreviewTable({
 }: {
   rows: PreviewRow[];
 }): JSX.Element {
-  const { t } = useTranslation(['web', 'people']);
+  const { t } = useTranslation(['bulkInvite', 'people', 'web']);
   const columns: Column<PreviewRow>[] = [
     {
       key: 'line',
-      header: t('columns.line'),
+      header: t('web:columns.line'),
       width: 72,
       getSortValue: ({ index }) => index,
       render: row => <Text c="dimmed">{row.lineNumber}</Text>,
@@ -104,7 +104,7 @@ export function InvitePreviewTable({
     },
     {
       key: 'status',
-      header: t('columns.status'),
+      header: t('web:columns.status'),
       width: '42%',
       getSortValue: ({ problem }) => (problem === null ? 1 : 0),
       render: row => <RowStatus row={row} />,
@@ -112,7 +112,7 @@ export function InvitePreviewTable({
   ];
   return (
     <DataTable
-      label={t('bulkInvite.preview')}
+      label={t('preview')}
       columns={columns}
       rows={rows}
       getRowKey={({ index }) => String(index)}

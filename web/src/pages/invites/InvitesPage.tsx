@@ -2,7 +2,6 @@ import { Badge, Text } from '@mantine/core';
 import { Mail } from 'lucide-react';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { getInviteStatus } from '../../../../domain/admin/invite-status';
 import {
   formatInviteCode,
@@ -21,15 +20,13 @@ import { EmptyState, NoMatches } from '../../components/feedback/EmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
 import { SearchInput } from '../../components/forms/SearchInput';
 import { DataTable, type Column } from '../../components/table/DataTable';
-import { useUrlFilters } from '../../hooks/use-url-filters';
+import { searchFilterSchema, useUrlFilters } from '../../hooks/use-url-filters';
 import { InviteMenu } from './InviteMenu';
 
 interface InviteTableProps {
   invites: Invite[];
   teams: Team[];
 }
-
-const filterSchema = z.object({ search: z.string().catch('') });
 
 function useColumns(teams: Team[]): Column<Invite>[] {
   const { t } = useTranslation(['people', 'web']);
@@ -91,7 +88,7 @@ function useColumns(teams: Team[]): Column<Invite>[] {
 
 function InviteTable({ invites, teams }: InviteTableProps): JSX.Element {
   const { t } = useTranslation(['people', 'web']);
-  const [{ search }, updateFilters] = useUrlFilters(filterSchema);
+  const [{ search }, , clearSearch] = useUrlFilters(searchFilterSchema);
   const columns = useColumns(teams);
   if (invites.length === 0) {
     return (
@@ -105,13 +102,9 @@ function InviteTable({ invites, teams }: InviteTableProps): JSX.Element {
   const rows = invites.filter(({ email }) => matchesSearch(email, search));
   return (
     <>
-      <SearchInput
-        label={t('web:invites.search')}
-        value={search}
-        onChange={text => updateFilters({ search: text })}
-      />
+      <SearchInput label={t('web:invites.search')} />
       {rows.length === 0 ? (
-        <NoMatches onClear={() => updateFilters({ search: '' })} />
+        <NoMatches onClear={clearSearch} />
       ) : (
         <DataTable
           label={t('sections.invites')}

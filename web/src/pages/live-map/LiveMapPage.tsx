@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { filterLivePeople } from '../../../../domain/live/live-filter';
 import { LIVE_STATES } from '../../../../domain/live/live-person';
+import { idSchema } from '../../../../domain/schemas/primitives';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
 import { useLivePeople } from '../../../../src/hooks/use-live-people';
 import { useNow } from '../../../../src/hooks/use-now';
@@ -14,32 +15,29 @@ import { SearchInput } from '../../components/forms/SearchInput';
 import { TeamSelect } from '../../components/forms/TeamSelect';
 import { MapPage, PageHeader } from '../../components/layout/Page';
 import { VirtualList } from '../../components/layout/VirtualList';
-import { useUrlFilters } from '../../hooks/use-url-filters';
+import { searchFilterSchema, useUrlFilters } from '../../hooks/use-url-filters';
 import { NewInviteDialog } from '../invites/NewInviteDialog';
 import { LiveMap } from './LiveMap';
 import { PersonSummary } from './PersonSummary';
 import { StateChips } from './StateChips';
 
-const filterSchema = z.object({
+const filterSchema = searchFilterSchema.extend({
   state: z.enum(LIVE_STATES).nullable().catch(null),
-  team: z.string().nullable().catch(null),
-  search: z.string().catch(''),
-  person: z.string().nullable().catch(null),
+  team: idSchema.nullable().catch(null),
+  person: idSchema.nullable().catch(null),
 });
 
 const ROW_HEIGHT = 64;
 
-function NoPeople(): JSX.Element {
+function NoPeople({ onInvite }: { onInvite: () => void }): JSX.Element {
   const { t } = useTranslation('liveMap');
-  const [isInviting, setIsInviting] = useState(false);
   return (
     <EmptyState
       icon={UserPlus}
       title={t('empty.title')}
       message={t('empty.message')}
     >
-      <Button onClick={() => setIsInviting(true)}>{t('empty.action')}</Button>
-      {isInviting && <NewInviteDialog onClose={() => setIsInviting(false)} />}
+      <Button onClick={onInvite}>{t('empty.action')}</Button>
     </EmptyState>
   );
 }
@@ -47,10 +45,14 @@ function NoPeople(): JSX.Element {
 export function LiveMapPage(): JSX.Element {
   const { t } = useTranslation(['liveMap', 'people']);
   const { formatDateOf } = useFormatters();
+  const [isInviting, setIsInviting] = useState(false);
   const now = useNow();
   const query = useLivePeople(now);
-  const [{ state, team, search, person: selectedId }, updateFilters] =
-    useUrlFilters(filterSchema);
+  const [
+    { state, team, search, person: selectedId },
+    updateFilters,
+    clearFilters,
+  ] = useUrlFilters(filterSchema);
   const { people, counts } = useMemo(
     () =>
       filterLivePeople(query.currentData ?? [], {
@@ -70,10 +72,7 @@ export function LiveMapPage(): JSX.Element {
         title={t('noMatches.title')}
         message={t('noMatches.message')}
       >
-        <Button
-          variant="default"
-          onClick={() => updateFilters(filterSchema.parse({}))}
-        >
+        <Button variant="default" onClick={clearFilters}>
           {t('noMatches.action')}
         </Button>
       </EmptyState>
@@ -96,12 +95,7 @@ export function LiveMapPage(): JSX.Element {
   const list = (
     <>
       <Group gap="xs" wrap="nowrap">
-        <SearchInput
-          flex={1}
-          label={t('search')}
-          value={search}
-          onChange={text => updateFilters({ search: text })}
-        />
+        <SearchInput flex={1} label={t('search')} />
         <TeamSelect
           w={128}
           comboboxProps={{ width: 240, position: 'bottom-end' }}
@@ -129,8 +123,17 @@ export function LiveMapPage(): JSX.Element {
             description={formatDateOf(now, 'long')}
           />
           <QueryState query={query}>
-            {everyone => (everyone.length === 0 ? <NoPeople /> : list)}
+            {everyone =>
+              everyone.length === 0 ? (
+                <NoPeople onInvite={() => setIsInviting(true)} />
+              ) : (
+                list
+              )
+            }
           </QueryState>
+          {isInviting && (
+            <NewInviteDialog onClose={() => setIsInviting(false)} />
+          )}
         </>
       }
     >

@@ -1,10 +1,10 @@
-import { Text } from '@mantine/core';
-import type { JSX } from 'react';
+import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import {
   indexLatestConsents,
   isActiveEmployee,
+  type MemberAction,
 } from '../../../../domain/admin/members';
 import {
   getConsentStatus,
@@ -21,6 +21,8 @@ import { ConsentBadge } from '../../components/people/ConsentBadge';
 import { MemberStatusBadge } from '../../components/people/MemberStatusBadge';
 import { PersonCell } from '../../components/people/PersonCell';
 import { DataTable, type Column } from '../../components/table/DataTable';
+import { EmptyCell } from '../../components/table/EmptyCell';
+import { MemberActionDialog } from '../employee/MemberActionDialog';
 import { MemberMenu } from '../employee/MemberMenu';
 
 interface MemberTableProps {
@@ -37,9 +39,15 @@ interface MemberRow {
   consentStatus: ConsentStatus | null;
 }
 
-const NO_VALUE = <Text c="dimmed">–</Text>;
+interface MemberChoice {
+  userId: string;
+  action: MemberAction;
+}
 
-function useColumns(now: number): Column<MemberRow>[] {
+function useColumns(
+  now: number,
+  onChoose: (choice: MemberChoice) => void,
+): Column<MemberRow>[] {
   const { t } = useTranslation(['web', 'people']);
   const { formatLastSeen } = useFormatters();
   const describeMember = useMemberDescription();
@@ -65,7 +73,7 @@ function useColumns(now: number): Column<MemberRow>[] {
       getSortValue: ({ user }) => user.teamName,
       render: ({ user }) =>
         user.teamName === null ? (
-          NO_VALUE
+          <EmptyCell />
         ) : (
           <span title={user.teamName}>{user.teamName}</span>
         ),
@@ -89,7 +97,7 @@ function useColumns(now: number): Column<MemberRow>[] {
       getSortValue: ({ consentStatus }) => consentStatus,
       render: ({ consentStatus }) =>
         consentStatus === null ? (
-          NO_VALUE
+          <EmptyCell />
         ) : (
           <ConsentBadge status={consentStatus} />
         ),
@@ -100,16 +108,23 @@ function useColumns(now: number): Column<MemberRow>[] {
       width: 118,
       getSortValue: ({ livePerson }) => livePerson?.lastSeenAt ?? null,
       render: ({ livePerson }) =>
-        livePerson?.lastSeenAt
-          ? formatLastSeen(livePerson.lastSeenAt, now)
-          : NO_VALUE,
+        livePerson?.lastSeenAt ? (
+          formatLastSeen(livePerson.lastSeenAt, now)
+        ) : (
+          <EmptyCell />
+        ),
     },
     {
       key: 'actions',
       header: t('columns.actions'),
       isHeaderHidden: true,
       width: 62,
-      render: ({ user }) => <MemberMenu member={user} />,
+      render: ({ user }) => (
+        <MemberMenu
+          member={user}
+          onChoose={action => onChoose({ userId: user.id, action })}
+        />
+      ),
     },
   ];
 }
@@ -123,6 +138,9 @@ export function MemberTable({
   const { t } = useTranslation('people');
   const { settings } = useProfile();
   const navigate = useNavigate();
+  // The dialog is outside its row, which a live change can sort out of the rendered rows.
+  const [choice, setChoice] = useState<MemberChoice | null>(null);
+  const chosenMember = members.find(({ id }) => id === choice?.userId);
   const latestConsents = indexLatestConsents(consents);
   const livePeopleById = new Map(
     livePeople.map(person => [person.user.id, person]),
@@ -135,13 +153,22 @@ export function MemberTable({
       : null,
   }));
   return (
-    <DataTable
-      label={t('sections.members')}
-      columns={useColumns(now)}
-      rows={rows}
-      getRowKey={({ user }) => user.id}
-      defaultSort="name"
-      onRowClick={({ user }) => void navigate(getEmployeePath(user.id))}
-    />
+    <>
+      <DataTable
+        label={t('sections.members')}
+        columns={useColumns(now, setChoice)}
+        rows={rows}
+        getRowKey={({ user }) => user.id}
+        defaultSort="name"
+        onRowClick={({ user }) => void navigate(getEmployeePath(user.id))}
+      />
+      {choice && chosenMember && (
+        <MemberActionDialog
+          action={choice.action}
+          member={chosenMember}
+          onClose={() => setChoice(null)}
+        />
+      )}
+    </>
   );
 }

@@ -1,10 +1,13 @@
-import { Group, Select, Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { isActiveEmployee } from '../../../../domain/admin/members';
+import {
+  createMemberMatcher,
+  isActiveEmployee,
+} from '../../../../domain/admin/members';
+import { idSchema } from '../../../../domain/schemas/primitives';
 import type { User } from '../../../../domain/schemas/user';
-import { matchesSearch } from '../../../../domain/text-search';
 import { combineQueries } from '../../../../src/hooks/combine-queries';
 import { useLivePeople } from '../../../../src/hooks/use-live-people';
 import { useNow } from '../../../../src/hooks/use-now';
@@ -12,16 +15,16 @@ import { useGetMembersQuery } from '../../../../src/redux/endpoints/people-endpo
 import { useGetConsentsQuery } from '../../../../src/redux/endpoints/privacy-endpoints';
 import { NoMatches } from '../../components/feedback/EmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
+import { FilterSelect } from '../../components/forms/FilterSelect';
 import { SearchInput } from '../../components/forms/SearchInput';
 import { TeamSelect } from '../../components/forms/TeamSelect';
-import { useUrlFilters } from '../../hooks/use-url-filters';
+import { searchFilterSchema, useUrlFilters } from '../../hooks/use-url-filters';
 import { MemberTable } from './MemberTable';
 
 const roleSchema = z.enum(['all', 'employees', 'admins', 'former']);
 
-const filterSchema = z.object({
-  search: z.string().catch(''),
-  team: z.string().nullable().catch(null),
+const filterSchema = searchFilterSchema.extend({
+  team: idSchema.nullable().catch(null),
   role: roleSchema.catch('all'),
 });
 
@@ -35,38 +38,32 @@ const ROLE_PREDICATES: Record<
   former: ({ active }) => !active,
 };
 
-function matchesFilters(
-  user: User,
+function filterMembers(
+  members: readonly User[],
   { search, team, role }: z.output<typeof filterSchema>,
-): boolean {
-  return (
-    ROLE_PREDICATES[role](user) &&
-    (team === null || user.teamId === team) &&
-    matchesSearch(`${user.name} ${user.email}`, search)
-  );
+): User[] {
+  return members
+    .filter(ROLE_PREDICATES[role])
+    .filter(({ teamId }) => team === null || teamId === team)
+    .filter(createMemberMatcher(search));
 }
 
 export function MembersPage(): JSX.Element {
   const { t } = useTranslation(['people', 'web', 'liveMap']);
   const now = useNow();
-  const [filters, updateFilters] = useUrlFilters(filterSchema);
+  const [filters, updateFilters, clearFilters] = useUrlFilters(filterSchema);
   const query = combineQueries({
     members: useGetMembersQuery(),
     consents: useGetConsentsQuery(null),
     livePeople: useLivePeople(now),
   });
-  const members = query.currentData?.members.filter(user =>
-    matchesFilters(user, filters),
-  );
+  const members =
+    query.currentData && filterMembers(query.currentData.members, filters);
 
   return (
     <>
       <Group gap="xs">
-        <SearchInput
-          label={t('search')}
-          value={filters.search}
-          onChange={search => updateFilters({ search })}
-        />
+        <SearchInput label={t('search')} />
         <TeamSelect
           w={170}
           aria-label={t('team.label')}
@@ -74,18 +71,16 @@ export function MembersPage(): JSX.Element {
           value={filters.team}
           onChange={team => updateFilters({ team })}
         />
-        <Select
-          w={170}
-          aria-label={t('web:people.roleFilter')}
-          data={roleSchema.options.map(value => ({
-            value,
-            label:
-              value === 'admins' || value === 'former'
-                ? t(`groups.${value}`)
-                : t(`web:people.roles.${value}`),
-          }))}
+        <FilterSelect
+          label={t('web:people.roleFilter')}
+          options={roleSchema.options}
+          getOptionLabel={role =>
+            role === 'admins' || role === 'former'
+              ? t(`groups.${role}`)
+              : t(`web:people.roles.${role}`)
+          }
           value={filters.role}
-          onChange={role => updateFilters({ role: role ?? 'all' })}
+          onChange={role => updateFilters({ role })}
         />
         <Text role="status" c="dimmed" ml="auto">
           {members && t('team.memberCount', { count: members.length })}
@@ -101,7 +96,7 @@ export function MembersPage(): JSX.Element {
               now={now}
             />
           ) : (
-            <NoMatches onClear={() => updateFilters(filterSchema.parse({}))} />
+            <NoMatches onClear={clearFilters} />
           )
         }
       </QueryState>

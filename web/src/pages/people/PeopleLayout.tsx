@@ -10,7 +10,7 @@ import { NewInviteDialog } from '../invites/NewInviteDialog';
 
 /** The header and tabs above members, teams and invites. */
 export function PeopleLayout(): JSX.Element {
-  const { t } = useTranslation(['people', 'web']);
+  const { t } = useTranslation(['people', 'web', 'bulkInvite']);
   const [isInviting, setIsInviting] = useState(false);
   return (
     <Page
@@ -23,7 +23,7 @@ export function PeopleLayout(): JSX.Element {
             variant="default"
             leftSection={<FileUp size={16} />}
           >
-            {t('web:bulkInvite.action')}
+            {t('bulkInvite:action')}
           </Button>
           <Button
             leftSection={<UserPlus size={16} />}

@@ -3,14 +3,13 @@ import { useMediaQuery } from '@mantine/hooks';
 import { useMemo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { z } from 'zod';
 import type { Report } from '../../../../domain/reports/report';
 import { matchesSearch } from '../../../../domain/text-search';
 import { useFormatters } from '../../../../src/hooks/use-formatters';
 import { NoMatches } from '../../components/feedback/EmptyState';
 import { SearchInput } from '../../components/forms/SearchInput';
 import { DataTable, type Column } from '../../components/table/DataTable';
-import { useUrlFilters } from '../../hooks/use-url-filters';
+import { searchFilterSchema, useUrlFilters } from '../../hooks/use-url-filters';
 import {
   COLUMN_NAMESPACES,
   getRowPath,
@@ -19,8 +18,6 @@ import {
   listTimesheetColumns,
   type ReportRow,
 } from './report-columns';
-
-const filtersSchema = z.object({ search: z.string().catch('') });
 
 /** A narrower window leaves out the Team column. */
 const WIDE_WINDOW_QUERY = '(min-width: 1400px)';
@@ -34,10 +31,13 @@ const MIN_TABLE_WIDTHS = {
 
 export function ReportTable({ report }: { report: Report }): JSX.Element {
   const { t } = useTranslation(COLUMN_NAMESPACES);
-  const wording = { ...useFormatters(), t };
+  const navigate = useNavigate();
+  const { startDate } = report;
+  const context = { ...useFormatters(), t, startDate };
   const tableProps = {
     label: t(`type.${report.type}`),
     minWidth: MIN_TABLE_WIDTHS[report.type],
+    onRowClick: (row: ReportRow) => void navigate(getRowPath(row, startDate)),
   };
 
   switch (report.type) {
@@ -46,7 +46,7 @@ export function ReportTable({ report }: { report: Report }): JSX.Element {
         <SearchableTable
           {...tableProps}
           rows={report.rows}
-          columns={listTimesheetColumns(report.currency, wording)}
+          columns={listTimesheetColumns(report.currency, context)}
         />
       );
     case 'siteVisits':
@@ -54,7 +54,7 @@ export function ReportTable({ report }: { report: Report }): JSX.Element {
         <SearchableTable
           {...tableProps}
           rows={report.rows}
-          columns={listSiteVisitColumns(wording)}
+          columns={listSiteVisitColumns(context)}
         />
       );
     default:
@@ -62,7 +62,7 @@ export function ReportTable({ report }: { report: Report }): JSX.Element {
         <SearchableTable
           {...tableProps}
           rows={report.rows}
-          columns={listDayColumns(report.type, wording)}
+          columns={listDayColumns(report.type, context)}
         />
       );
   }
@@ -73,6 +73,7 @@ interface SearchableTableProps<Row> {
   minWidth: number;
   rows: readonly Row[];
   columns: Column<Row>[];
+  onRowClick: (row: Row) => void;
 }
 
 function getSearchText(row: ReportRow): string {
@@ -89,12 +90,11 @@ function SearchableTable<Row extends ReportRow>({
   columns,
   ...tableProps
 }: SearchableTableProps<Row>): JSX.Element {
-  const { t } = useTranslation('webRecords');
-  const navigate = useNavigate();
+  const { t } = useTranslation('webPayroll');
   const isWide = useMediaQuery(WIDE_WINDOW_QUERY, false, {
     getInitialValueInEffect: false,
   });
-  const [{ search }, updateFilters] = useUrlFilters(filtersSchema);
+  const [{ search }, , clearSearch] = useUrlFilters(searchFilterSchema);
   // Rows have no id, and two visits can agree in every field.
   const indexesByRow = useMemo(
     () => new Map(rows.map((row, index) => [row, index])),
@@ -111,11 +111,7 @@ function SearchableTable<Row extends ReportRow>({
   return (
     <>
       <Group justify="space-between" wrap="nowrap" mb={-8}>
-        <SearchInput
-          label={t('reports.search')}
-          value={search}
-          onChange={text => updateFilters({ search: text })}
-        />
+        <SearchInput label={t('reports.search')} />
         <Text role="status" c="dimmed" ta="right">
           {matchingRows.length === rows.length
             ? t('reports.rowCount', { count: rows.length })
@@ -126,7 +122,7 @@ function SearchableTable<Row extends ReportRow>({
         </Text>
       </Group>
       {matchingRows.length === 0 ? (
-        <NoMatches onClear={() => updateFilters({ search: '' })} />
+        <NoMatches onClear={clearSearch} />
       ) : (
         <DataTable
           {...tableProps}
@@ -134,7 +130,6 @@ function SearchableTable<Row extends ReportRow>({
           rows={matchingRows}
           rowHeight={52}
           getRowKey={row => String(indexesByRow.get(row))}
-          onRowClick={row => void navigate(getRowPath(row))}
         />
       )}
     </>

@@ -30,10 +30,12 @@ const filtersSchema = z.object({
 });
 
 export function ReportsPage(): JSX.Element {
-  const { t } = useTranslation(['reports', 'webRecords']);
+  const { t } = useTranslation(['reports', 'webPayroll']);
   const [{ type, team, user }, updateFilters] = useUrlFilters(filtersSchema);
   const [range, setRange] = useUrlRange('thisWeek');
-  const request = { type, ...range, teamId: team, userId: user };
+  // `ScopeSelect` shows a person or a team, never both.
+  const teamId = user === null ? team : null;
+  const request = { type, ...range, teamId, userId: user };
   const query = useBuildReportQuery(request);
   const [exportReport] = useExportReportMutation();
   const csvExport = useToastAction(async () =>
@@ -43,7 +45,7 @@ export function ReportsPage(): JSX.Element {
   return (
     <Page
       title={t('title')}
-      description={t('webRecords:reports.description')}
+      description={t('webPayroll:reports.description')}
       actions={
         <Button
           leftSection={<Download size={16} />}
@@ -70,8 +72,8 @@ export function ReportsPage(): JSX.Element {
           <RangeMenu value={range} onChange={setRange} />
           <ScopeSelect
             value={request}
-            onChange={({ teamId, userId }) =>
-              updateFilters({ team: teamId, user: userId })
+            onChange={scope =>
+              updateFilters({ team: scope.teamId, user: scope.userId })
             }
           />
         </Group>

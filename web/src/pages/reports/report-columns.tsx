@@ -23,18 +23,21 @@ export type ReportRow = Report['rows'][number];
 export const COLUMN_NAMESPACES = [
   'reports',
   'attendance',
-  'webRecords',
+  'webPayroll',
 ] as const;
 
-interface Wording extends Formatters {
+interface ColumnContext extends Formatters {
   t: TFunction<typeof COLUMN_NAMESPACES>;
+  /** The report's first date. */
+  startDate: string;
 }
 
-export function getRowPath(row: ReportRow): string {
+/** The row's day, or for a timesheet row the month of the report's `startDate`. */
+export function getRowPath(row: ReportRow, startDate: string): string {
   return getEmployeePath(
     row.userId,
     'attendance',
-    'date' in row ? { date: row.date } : {},
+    'date' in row ? { date: row.date } : { month: startDate },
   );
 }
 
@@ -75,28 +78,31 @@ function createNumberColumn<Key extends string>(
 function createDateColumn({
   t,
   formatDate,
-}: Wording): Column<{ date: string }> {
+}: ColumnContext): Column<{ date: string }> {
   return {
     ...createTextColumn('date', t('column.date'), 120),
     render: row => formatDate(row.date, 'short'),
   };
 }
 
-function createEmployeeColumn({ t }: Wording): Column<ReportRow> {
+function createEmployeeColumn({
+  t,
+  startDate,
+}: ColumnContext): Column<ReportRow> {
   return {
     ...createTextColumn('employee', t('column.employee')),
     width: '25%',
     render: row => (
       <PersonCell
         name={row.employee}
-        path={getRowPath(row)}
+        path={getRowPath(row, startDate)}
         detail={'email' in row ? row.email : null}
       />
     ),
   };
 }
 
-function createStatusColumn({ t }: Wording): Column<DayRow> {
+function createStatusColumn({ t }: ColumnContext): Column<DayRow> {
   return {
     key: 'status',
     header: t('column.status'),
@@ -119,31 +125,31 @@ function createStatusColumn({ t }: Wording): Column<DayRow> {
 
 export function listDayColumns(
   type: 'distance' | 'attendance',
-  wording: Wording,
+  context: ColumnContext,
 ): Column<DayRow>[] {
-  const { t, formatDistance } = wording;
+  const { t, formatDistance } = context;
   const timeColumns = [
     createTextColumn('clockIn', t('attendance:clockIn'), 100),
     createTextColumn('clockOut', t('attendance:clockOut'), 104),
   ];
   return [
-    createDateColumn(wording),
-    createEmployeeColumn(wording),
+    createDateColumn(context),
+    createEmployeeColumn(context),
     createTextColumn('team', t('column.team')),
     ...(type === 'attendance' ? timeColumns : []),
-    createStatusColumn(wording),
+    createStatusColumn(context),
     createNumberColumn('distanceKm', t('column.distance'), 112, formatDistance),
   ];
 }
 
 export function listTimesheetColumns(
   currency: string,
-  wording: Wording,
+  context: ColumnContext,
 ): Column<TimesheetRow>[] {
   const { t, formatNumber, formatDuration, formatDistance, formatMoney } =
-    wording;
+    context;
   return [
-    createEmployeeColumn(wording),
+    createEmployeeColumn(context),
     createTextColumn('team', t('column.team')),
     createNumberColumn('workedMs', t('column.hours'), 116, formatDuration),
     createNumberColumn('distanceKm', t('column.distance'), 104, formatDistance),
@@ -152,7 +158,7 @@ export function listTimesheetColumns(
     ),
     createNumberColumn(
       'workedDayCount',
-      t('webRecords:reports.workedDays'),
+      t('webPayroll:reports.workedDays'),
       72,
       formatNumber,
     ),
@@ -177,15 +183,17 @@ export function listTimesheetColumns(
   ];
 }
 
-export function listSiteVisitColumns(wording: Wording): Column<SiteVisitRow>[] {
-  const { t, formatDuration } = wording;
+export function listSiteVisitColumns(
+  context: ColumnContext,
+): Column<SiteVisitRow>[] {
+  const { t, formatDuration } = context;
   return [
-    createDateColumn(wording),
-    createEmployeeColumn(wording),
+    createDateColumn(context),
+    createEmployeeColumn(context),
     createTextColumn('site', t('column.site')),
-    createTextColumn('arrivedAt', t('webRecords:reports.arrived'), 92),
+    createTextColumn('arrivedAt', t('webPayroll:reports.arrived'), 92),
     {
-      ...createTextColumn('leftAt', t('webRecords:reports.left'), 84),
+      ...createTextColumn('leftAt', t('webPayroll:reports.left'), 84),
       render: ({ leftAt, hasExit }) => (
         <Group gap={6} wrap="nowrap">
           {leftAt}

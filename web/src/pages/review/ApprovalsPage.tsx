@@ -16,7 +16,7 @@ import { ApprovePeriodCard } from './ApprovePeriodCard';
 import { ReopenPeriodDialog } from './ReopenPeriodDialog';
 
 export function ApprovalsPage(): JSX.Element {
-  const { t } = useTranslation(['review', 'webRecords']);
+  const { t } = useTranslation(['review', 'webPayroll']);
   const [periodToReopen, setPeriodToReopen] = useState<ApprovedPeriod | null>(
     null,
   );
@@ -33,7 +33,7 @@ export function ApprovalsPage(): JSX.Element {
             <EmptyState
               icon={History}
               tone="neutral"
-              title={t('webRecords:approvals.emptyTitle')}
+              title={t('webPayroll:approvals.emptyTitle')}
               message={t('periods.empty')}
             />
           ) : (
@@ -57,20 +57,20 @@ interface PeriodLogProps {
 }
 
 function PeriodLog({ entries, onReopen }: PeriodLogProps): JSX.Element {
-  const { t } = useTranslation(['review', 'reports', 'webRecords']);
+  const { t } = useTranslation(['review', 'reports', 'web', 'webPayroll']);
   const { formatDateRange } = useFormatters();
 
   const columns: Column<PeriodLogEntry>[] = [
     {
       key: 'period',
-      header: t('webRecords:approvals.period'),
+      header: t('webPayroll:approvals.period'),
       width: 212,
       getSortValue: ({ event }) => event.startDate,
       render: ({ event }) => <Text fw={500}>{formatDateRange(event)}</Text>,
     },
     {
       key: 'event',
-      header: t('webRecords:approvals.event'),
+      header: t('webPayroll:approvals.event'),
       getSortValue: ({ event }) => event.createdAt,
       render: ({ event, description }) => (
         <>
@@ -95,7 +95,7 @@ function PeriodLog({ entries, onReopen }: PeriodLogProps): JSX.Element {
     },
     {
       key: 'actions',
-      header: t('webRecords:review.actions'),
+      header: t('web:columns.actions'),
       isHeaderHidden: true,
       width: 116,
       align: 'right',
@@ -125,7 +125,7 @@ function EventBadge({
 }: {
   entry: PeriodLogEntry;
 }): JSX.Element | undefined {
-  const { t } = useTranslation('webRecords');
+  const { t } = useTranslation('webPayroll');
   if (event.type === 'reopened') {
     return (
       <Badge color="warning" leftSection={<LockOpen size={12} />}>

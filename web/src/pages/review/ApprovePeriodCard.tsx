@@ -9,6 +9,7 @@ import {
   FINISHED_PRESETS,
   usePeriodApproval,
 } from '../../../../src/hooks/use-period-actions';
+import { useProfile } from '../../../../src/hooks/use-profile';
 import { useBuildReportQuery } from '../../../../src/redux/endpoints/report-endpoints';
 import { PATHS } from '../../app/paths';
 import { TimesheetTotals } from '../../components/attendance/TimesheetTotals';
@@ -21,10 +22,11 @@ import { QueryState } from '../../components/feedback/QueryState';
 const SKELETON_HEIGHTS = [64];
 
 export function ApprovePeriodCard(): JSX.Element {
-  const { t } = useTranslation(['review', 'webRecords']);
+  const { t } = useTranslation(['review', 'webPayroll']);
   const { formatDateRange } = useFormatters();
   const [range, setRange] = useUrlRange('lastWeek');
-  const { isLocked, openItemCount, approvePeriod } = usePeriodApproval(range);
+  const { isLocked, reviewWarning, approvePeriod } = usePeriodApproval(range);
+  const { approvedPeriods } = useProfile().organisation;
   const [isConfirming, setIsConfirming] = useState(false);
   const timesheetQuery = createSearchParams({
     type: 'timesheet',
@@ -47,7 +49,7 @@ export function ApprovePeriodCard(): JSX.Element {
             to={{ pathname: PATHS.reports, search: timesheetQuery.toString() }}
             variant="default"
           >
-            {t('webRecords:approvals.viewTimesheet')}
+            {t('webPayroll:approvals.viewTimesheet')}
           </Button>
           <Button
             leftSection={<Lock size={16} />}
@@ -59,10 +61,13 @@ export function ApprovePeriodCard(): JSX.Element {
         </Group>
       </Group>
       <Divider />
-      {/* Reopening counts what arrived late, so the key reads the totals again. */}
-      <PeriodTotals key={String(isLocked)} range={range} />
+      {/* Another admin’s reopening counts late uploads, so the key reads the totals again. */}
+      <PeriodTotals
+        key={approvedPeriods.map(({ id }) => id).join()}
+        range={range}
+      />
       {isLocked && <Notice icon={Lock}>{t('periods.alreadyApproved')}</Notice>}
-      {openItemCount > 0 && (
+      {reviewWarning !== null && (
         <Notice
           icon={Flag}
           tone="warning"
@@ -73,11 +78,11 @@ export function ApprovePeriodCard(): JSX.Element {
               variant="default"
               size="xs"
             >
-              {t('webRecords:approvals.openReview')}
+              {t('webPayroll:approvals.openReview')}
             </Button>
           }
         >
-          {t('periods.openItems', { count: openItemCount })}
+          {reviewWarning}
         </Notice>
       )}
       {isConfirming && (

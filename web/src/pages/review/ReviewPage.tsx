@@ -15,26 +15,25 @@ import { EmptyState, NoMatches } from '../../components/feedback/EmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
 import { SearchInput } from '../../components/forms/SearchInput';
 import { Page } from '../../components/layout/Page';
-import { useUrlFilters } from '../../hooks/use-url-filters';
+import { searchFilterSchema, useUrlFilters } from '../../hooks/use-url-filters';
 import { ReviewTable } from './ReviewTable';
 
 const KINDS = ['all', 'request', 'flaggedDay'] as const;
 
 const KIND_LABEL_KEYS = {
-  all: 'webRecords:review.all',
+  all: 'webPayroll:review.all',
   request: 'requests',
   flaggedDay: 'flaggedDays',
 } as const;
 
-const filtersSchema = z.object({
+const filtersSchema = searchFilterSchema.extend({
   kind: z.enum(KINDS).catch('all'),
-  search: z.string().catch(''),
 });
 
 export function ReviewPage(): JSX.Element {
-  const { t } = useTranslation(['review', 'webRecords']);
+  const { t } = useTranslation(['review', 'webPayroll']);
   return (
-    <Page title={t('title')} description={t('webRecords:review.description')}>
+    <Page title={t('title')} description={t('webPayroll:review.description')}>
       <QueryState query={useReviewItems()}>
         {items =>
           items.length === 0 ? (
@@ -58,8 +57,9 @@ export function ReviewPage(): JSX.Element {
 }
 
 function ReviewQueue({ items }: { items: readonly ReviewItem[] }): JSX.Element {
-  const { t } = useTranslation(['review', 'liveMap', 'webRecords']);
-  const [{ kind, search }, updateFilters] = useUrlFilters(filtersSchema);
+  const { t } = useTranslation(['review', 'liveMap', 'webPayroll']);
+  const [{ kind, search }, updateFilters, clearFilters] =
+    useUrlFilters(filtersSchema);
   const listItems = (listedKind: typeof kind) =>
     items.filter(
       item =>
@@ -72,7 +72,7 @@ function ReviewQueue({ items }: { items: readonly ReviewItem[] }): JSX.Element {
     <>
       <Group justify="space-between" gap="xs">
         <SegmentedControl
-          aria-label={t('webRecords:review.show')}
+          aria-label={t('webPayroll:review.show')}
           data={KINDS.map(value => ({
             value,
             label: `${t(KIND_LABEL_KEYS[value])} · ${listItems(value).length}`,
@@ -80,15 +80,10 @@ function ReviewQueue({ items }: { items: readonly ReviewItem[] }): JSX.Element {
           value={kind}
           onChange={value => updateFilters({ kind: value })}
         />
-        <SearchInput
-          w={220}
-          label={t('liveMap:search')}
-          value={search}
-          onChange={text => updateFilters({ search: text })}
-        />
+        <SearchInput w={220} label={t('liveMap:search')} />
       </Group>
       {shownItems.length === 0 ? (
-        <NoMatches onClear={() => updateFilters({ kind: 'all', search: '' })} />
+        <NoMatches onClear={clearFilters} />
       ) : (
         <ReviewTable items={shownItems} />
       )}

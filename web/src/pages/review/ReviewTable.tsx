@@ -25,7 +25,7 @@ export function ReviewTable({
 }: {
   items: readonly ReviewItem[];
 }): JSX.Element {
-  const { t } = useTranslation(['review', 'reports', 'webRecords']);
+  const { t } = useTranslation(['review', 'reports', 'web', 'webPayroll']);
   const { formatDate } = useFormatters();
   const [, setOpenDay] = useOpenDay();
 
@@ -52,7 +52,7 @@ export function ReviewTable({
           component="button"
           size="sm"
           fw={500}
-          aria-label={t('webRecords:review.openDay', {
+          aria-label={t('webPayroll:review.openDay', {
             name: item.userName,
             date: formatDate(item.date, 'short'),
           })}
@@ -64,12 +64,12 @@ export function ReviewTable({
     },
     {
       key: 'details',
-      header: t('webRecords:review.details'),
+      header: t('webPayroll:review.details'),
       render: item => <ItemDetails item={item} />,
     },
     {
       key: 'actions',
-      header: t('webRecords:review.actions'),
+      header: t('web:columns.actions'),
       isHeaderHidden: true,
       width: 224,
       align: 'right',

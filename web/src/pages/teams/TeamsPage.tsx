@@ -3,7 +3,6 @@ import { Plus, Users } from 'lucide-react';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { z } from 'zod';
 import { groupMembers } from '../../../../domain/admin/members';
 import type { Team } from '../../../../domain/schemas/organisation';
 import type { User } from '../../../../domain/schemas/user';
@@ -21,7 +20,7 @@ import { EmptyState, NoMatches } from '../../components/feedback/EmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
 import { SearchInput } from '../../components/forms/SearchInput';
 import { DataTable, type Column } from '../../components/table/DataTable';
-import { useUrlFilters } from '../../hooks/use-url-filters';
+import { searchFilterSchema, useUrlFilters } from '../../hooks/use-url-filters';
 import { TeamMenu } from './TeamMenu';
 import { TeamNameDialog } from './TeamNameDialog';
 
@@ -29,8 +28,6 @@ interface TeamRow {
   team: Team;
   members: User[];
 }
-
-const filterSchema = z.object({ search: z.string().catch('') });
 
 function useColumns(): Column<TeamRow>[] {
   const { t } = useTranslation(['people', 'web']);
@@ -87,7 +84,7 @@ function useColumns(): Column<TeamRow>[] {
 
 export function TeamsPage(): JSX.Element {
   const { t } = useTranslation(['web', 'people']);
-  const [{ search }, updateFilters] = useUrlFilters(filterSchema);
+  const [{ search }, , clearSearch] = useUrlFilters(searchFilterSchema);
   const [isCreating, setIsCreating] = useState(false);
   const query = combineQueries({
     teams: useGetTeamsQuery(),
@@ -115,7 +112,7 @@ export function TeamsPage(): JSX.Element {
       .filter(group => group.kind === 'team')
       .filter(({ team }) => matchesSearch(team.name, search));
     return rows.length === 0 ? (
-      <NoMatches onClear={() => updateFilters({ search: '' })} />
+      <NoMatches onClear={clearSearch} />
     ) : (
       <DataTable
         label={t('people.teams')}
@@ -130,11 +127,7 @@ export function TeamsPage(): JSX.Element {
   return (
     <>
       <Group justify="space-between">
-        <SearchInput
-          label={t('teams.search')}
-          value={search}
-          onChange={text => updateFilters({ search: text })}
-        />
+        <SearchInput label={t('teams.search')} />
         <Button
           variant="light"
           leftSection={<Plus size={16} />}

@@ -131,6 +131,7 @@ export const scenarios: Scenarios = {
 
     await stallRequests(page, 'buildReport');
     await clickButton(page, 'Retry');
+    await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
     await capture('reports-loading');
 
     await page.context().setOffline(true);

@@ -2,6 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 import { ShieldAlert } from 'lucide-react';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { MemberAction } from '../../../../domain/admin/members';
 import type { User } from '../../../../domain/schemas/user';
 import {
   useAccessChange,
@@ -13,13 +14,14 @@ import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { Notice } from '../../components/feedback/Notice';
 import { TeamSelect } from '../../components/forms/TeamSelect';
 import { downloadFile } from '../../download-file';
+import { LeaveDialog } from './LeaveDialog';
 
-export interface MemberDialogProps {
+interface MemberDialogProps {
   member: User;
   onClose: () => void;
 }
 
-export function AccessDialog({
+function AccessDialog({
   member,
   action,
   onClose,
@@ -38,10 +40,7 @@ export function AccessDialog({
   );
 }
 
-export function MoveDialog({
-  member,
-  onClose,
-}: MemberDialogProps): JSX.Element {
+function MoveDialog({ member, onClose }: MemberDialogProps): JSX.Element {
   const { t } = useTranslation('people');
   const { teamId, setTeamId, hoursNote, consentWarning, moveMember } =
     useMemberMove(member);
@@ -70,7 +69,7 @@ export function MoveDialog({
   );
 }
 
-export function DownloadDataDialog({
+function DownloadDataDialog({
   member,
   onClose,
 }: MemberDialogProps): JSX.Element {
@@ -98,4 +97,20 @@ export function DownloadDataDialog({
       onClose={onClose}
     />
   );
+}
+
+export function MemberActionDialog({
+  action,
+  ...props
+}: MemberDialogProps & { action: MemberAction }): JSX.Element {
+  switch (action) {
+    case 'move':
+      return <MoveDialog {...props} />;
+    case 'leave':
+      return <LeaveDialog {...props} />;
+    case 'downloadData':
+      return <DownloadDataDialog {...props} />;
+    default:
+      return <AccessDialog {...props} action={action} />;
+  }
 }
