@@ -86,6 +86,14 @@ export function indexLatestConsents(
   return new Map(oldestFirst.map(consent => [consent.userId, consent]));
 }
 
+/** Returns whether a member's name or email matches `searchText`. */
+export function createMemberMatcher(
+  searchText: string,
+): (member: User) => boolean {
+  const isMatch = createSearchMatcher(searchText);
+  return ({ name, email }) => isMatch(`${name} ${email}`);
+}
+
 /** The groups with only their members whose name or email matches. A blank search keeps all. */
 export function searchMemberGroups(
   groups: MemberGroup[],
@@ -94,13 +102,11 @@ export function searchMemberGroups(
   if (searchText.trim() === '') {
     return groups;
   }
-  const isMatch = createSearchMatcher(searchText);
+  const isMatch = createMemberMatcher(searchText);
   return groups
     .map(group => ({
       ...group,
-      members: group.members.filter(({ name, email }) =>
-        isMatch(`${name} ${email}`),
-      ),
+      members: group.members.filter(isMatch),
     }))
     .filter(group => group.members.length > 0);
 }

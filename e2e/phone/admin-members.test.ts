@@ -1,6 +1,5 @@
 import { createOrganisationFixture } from '../../dev/fixtures/organisation-fixture';
 import { waitUntil } from '../../dev/fixtures/wait-until';
-
 import { setTeamHours } from '../../functions/src/teams/team-hours';
 import { openPhone } from '../support/phone';
 import { registerBrowserCleanup } from '../support/register-cleanup';
@@ -95,6 +94,16 @@ test('a move to wider hours warns first, and then asks for consent again', async
   await pressTopSheetButton(page, 'Move');
 
   await waitForText(page, 'Asked for consent again');
+});
+
+test('a move needs a different team', async () => {
+  const { page } = await openMaya();
+
+  await pressTopSheetButton(page, 'Move to a team');
+
+  await page
+    .getByRole('button', { name: 'Move', exact: true, disabled: true })
+    .waitFor();
 });
 
 test('added leave is stored for the employee', async () => {

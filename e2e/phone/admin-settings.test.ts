@@ -3,6 +3,7 @@ import { DEFAULT_SETTINGS } from '../../domain/schemas/settings';
 import { updateSettings } from '../../functions/src/settings/update-settings';
 import { openPhone } from '../support/phone';
 import { registerBrowserCleanup } from '../support/register-cleanup';
+import { stallRequests } from '../support/request-faults';
 import {
   openAdminTab,
   pickFutureDate,
@@ -108,6 +109,25 @@ test('saving keeps another admin’s change to a different setting', async () =>
     intervalSec: 120,
     workDays: [1, 2],
   });
+});
+
+test('an edit made while a save is on its way stays unsaved', async () => {
+  const { page } = await openSettings();
+  const resumeRequests = await stallRequests(page, 'updateSettings');
+  await setSlider(page, 'Stationary threshold', 60);
+  await Promise.all([
+    page.waitForRequest('**/updateSettings'),
+    pressButton(page, 'Save'),
+  ]);
+
+  await fillFields(page, { 'Rate per km': '0.45' });
+  await resumeRequests();
+
+  await waitForText(page, 'Settings saved');
+  await page.getByRole('button', { name: 'Save', disabled: false }).waitFor();
+  expect(
+    await page.getByRole('textbox', { name: 'Rate per km' }).inputValue(),
+  ).toBe('0.45');
 });
 
 test('leaving the tab with an edit asks first, and discarding restores the saved value', async () => {

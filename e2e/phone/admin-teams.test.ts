@@ -157,6 +157,24 @@ describe('invites', () => {
     expect(expiresAt).toBeGreaterThan(Date.now() + 6 * DAY_MS);
   });
 
+  test('two quick presses of Resend send one request', async () => {
+    const { page, email } = await sendInvite();
+    await pressTopSheetButton(page, 'Close');
+    await pressButton(page, email);
+    const requestUrls: string[] = [];
+    page.on('request', request => requestUrls.push(request.url()));
+
+    await page.getByRole('button', { name: 'Resend' }).evaluate(button => {
+      button.click();
+      button.click();
+    });
+
+    await waitForHeading(page, 'Invite sent');
+    expect(
+      requestUrls.filter(url => url.endsWith('/resendInvite')),
+    ).toHaveLength(1);
+  });
+
   test('a revoked invite leaves the list', async () => {
     const { page, email } = await sendInvite();
     await pressTopSheetButton(page, 'Close');

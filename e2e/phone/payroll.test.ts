@@ -1,7 +1,12 @@
+import { createOrganisationFixture } from '../../dev/fixtures/organisation-fixture';
 import { parseCsvFile } from '../../dev/fixtures/payroll-fixture';
 import { waitUntil } from '../../dev/fixtures/wait-until';
+import { HOUR_MS } from '../../domain/time/durations';
+import { toInstant } from '../../domain/time/time-zone';
 import { requestCorrection } from '../../functions/src/corrections/corrections';
+import { openPhone } from '../support/phone';
 import { registerBrowserCleanup } from '../support/register-cleanup';
+import { stallRequests } from '../support/request-faults';
 import {
   createRecordedDay,
   openDayDetail,
@@ -10,8 +15,10 @@ import {
 } from './recorded-day';
 import {
   fillFields,
+  openTab,
   pressButton,
   pressSheetButton,
+  waitForHeading,
   waitForText,
 } from './screen-actions';
 
@@ -134,4 +141,112 @@ test('a day cannot be corrected from its approval until the period is reopened',
     adminPhone.page,
     /^Reopened by Helen Brandt.*A late upload/s,
   );
+});
+
+test('a correction that is being sent cannot be discarded', async () => {
+  const { employee } = await createRecordedDay();
+  const { page } = await openPhoneTab(employee, 'Attendance');
+  await openDayDetail(page);
+  await pressButton(page, 'Request a correction');
+  await fillFields(page, { 'Distance (km)': '12', Reason: 'Flat battery' });
+  await stallRequests(page, 'requestCorrection');
+  await Promise.all([
+    page.waitForRequest('**/requestCorrection'),
+    pressSheetButton(page, 'Send request'),
+  ]);
+
+  await pressSheetButton(page, 'Close');
+
+  expect(
+    await page.getByRole('dialog').getByRole('heading').allInnerTexts(),
+  ).toEqual(['Request a correction']);
+});
+
+describe('an approved period', () => {
+  async function openApprovals() {
+    const { admin } = await createOrganisationFixture();
+    const { page } = await openPhoneTab(admin, 'Reports');
+    await pressButton(page, 'Approvals');
+    await pressButton(page, 'Approve these dates');
+    await pressSheetButton(page, 'Approve and lock');
+    await page.getByRole('button', { name: 'Reopen' }).waitFor();
+    return page;
+  }
+
+  test('cannot be approved again', async () => {
+    const page = await openApprovals();
+
+    await waitForText(page, 'These dates include an approved period.');
+    expect(
+      await page
+        .getByRole('button', { name: 'Approve these dates' })
+        .isDisabled(),
+    ).toBe(true);
+  });
+
+  test('is followed by a new report once it is reopened', async () => {
+    const page = await openApprovals();
+    await pressButton(page, 'Reopen');
+    await fillFields(page, { Reason: 'A late upload' });
+
+    const [response] = await Promise.all([
+      page.waitForResponse('**/buildReport'),
+      pressSheetButton(page, 'Reopen'),
+    ]);
+
+    expect(response.ok()).toBe(true);
+  });
+
+  test('keeps a typed reason for reopening until it is discarded', async () => {
+    const page = await openApprovals();
+    await pressButton(page, 'Reopen');
+    await fillFields(page, { Reason: 'A late upload' });
+
+    await pressSheetButton(page, 'Close');
+    await pressSheetButton(page, 'Keep editing');
+
+    expect(
+      await page.getByRole('textbox', { name: 'Reason' }).inputValue(),
+    ).toBe('A late upload');
+  });
+});
+
+test('without the review items, Approvals says that the period is unchecked', async () => {
+  const { admin } = await createOrganisationFixture();
+  const { page, controls } = await openPhone({ user: admin });
+  await waitForHeading(page, 'Invite your first team member');
+  await controls.killApp();
+  await controls.setOnline(false);
+  await controls.startApp();
+  await openTab(page, 'Reports');
+
+  await pressButton(page, 'Approvals');
+
+  await waitForText(page, /^This period hasn’t been checked yet/);
+});
+
+test('a flagged day of a person whose document is malformed says that they are not found', async () => {
+  const { server, admin, employee } = await createRecordedDay({ mocked: true });
+  await server.firestore.doc(`User/${employee.id}`).update({ name: 7 });
+  const { page } = await openPhone({ user: admin, allowsCrashReports: true });
+  await openTab(page, 'Reports');
+  await pressButton(page, 'Review · 1');
+
+  await pressButton(page, 'Person not found');
+
+  await waitForHeading(page, 'Person not found');
+});
+
+test('the attendance calendar moves on with the month while the app stays open', async () => {
+  const { employee } = await createRecordedDay();
+  const { page } = await openPhone({
+    user: employee,
+    pageTime: toInstant('2026-01-31', '23:00', 'UTC'),
+  });
+  await openTab(page, 'Attendance');
+  await waitForHeading(page, 'January 2026');
+
+  await page.clock.fastForward(HOUR_MS);
+
+  await waitForHeading(page, 'February 2026');
 });

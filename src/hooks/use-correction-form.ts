@@ -7,7 +7,6 @@ import {
   type CorrectionFields,
 } from '../../domain/attendance/correction-form';
 import type { DailyAttendance } from '../../domain/attendance/daily-attendance';
-import { convertFromKm } from '../../domain/distance-unit';
 import {
   useEditAttendanceMutation,
   useRequestCorrectionMutation,
@@ -22,14 +21,14 @@ export function useCorrectionForm(day: DailyAttendance, onSaved: () => void) {
   const { t } = useTranslation('attendance');
   const { showToast } = useToast();
   const isAdmin = useProfile().user.role === 'admin';
-  const { formatTime, distanceUnit } = useFormatters();
+  const { formatTime, formatDistanceValue, distanceUnit } = useFormatters();
   const [requestCorrection] = useRequestCorrectionMutation();
   const [editAttendance] = useEditAttendanceMutation();
 
   const defaultValues: CorrectionFields = {
     clockIn: day.clockIn === null ? '' : formatTime(day.clockIn),
     clockOut: day.clockOut === null ? '' : formatTime(day.clockOut),
-    distanceKm: convertFromKm(day.distanceKm, distanceUnit).toFixed(1),
+    distanceKm: formatDistanceValue(day.distanceKm),
     reason: '',
   };
   // An upload can change `day` while the form is open, so the comparison uses its first values.

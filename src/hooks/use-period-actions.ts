@@ -21,13 +21,24 @@ export function usePeriodApproval(range: DateRange) {
   const { showToast } = useToast();
   const [sendApproval] = useApprovePeriodMutation();
   const { organisation } = useProfile();
-  const { currentData: items = [] } = useReviewItems();
+  const openItemCount = useReviewItems().currentData?.filter(({ date }) =>
+    isDateInRange(date, range),
+  ).length;
+
+  function getReviewWarning(): string | null {
+    if (openItemCount === undefined) {
+      return t('periods.openItemsUnknown');
+    }
+    return openItemCount > 0
+      ? t('periods.openItems', { count: openItemCount })
+      : null;
+  }
 
   return {
     /** True when a date of `range` is approved already. */
     isLocked: hasApprovedDate(organisation, range),
-    openItemCount: items.filter(({ date }) => isDateInRange(date, range))
-      .length,
+    /** Null only once the review items have loaded and none is in `range`. */
+    reviewWarning: getReviewWarning(),
     approvePeriod: async () => {
       await sendApproval(range).unwrap();
       showToast(t('periods.approvedToast'));

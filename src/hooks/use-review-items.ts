@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import type { Attendance, Correction } from '../../domain/schemas/attendance';
 import {
   useGetFlaggedDaysQuery,
@@ -14,6 +15,7 @@ export type ReviewItem = { userId: string; userName: string; date: string } & (
 
 /** A query result with pending requests, then flagged days whose shift has ended. */
 export function useReviewItems() {
+  const { t } = useTranslation('people');
   const now = useNow();
   const query = combineQueries({
     corrections: useGetPendingCorrectionsQuery(),
@@ -38,7 +40,7 @@ export function useReviewItems() {
     .map(({ userId, date, flags }): ReviewItem => ({
       kind: 'flaggedDay',
       userId,
-      userName: namesById.get(userId) ?? '',
+      userName: namesById.get(userId) ?? t('detail.notFound'),
       date,
       flags,
     }));

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import {
   settingsFormSchema,
   toSettingsFormValues,
@@ -42,6 +43,23 @@ interface SettingsEditor {
   undoChanges: () => void;
 }
 
+const FIELD_NAMES = settingsFormSchema.keyof().options;
+
+/** A field that changed after `submittedValues` were sent stays as an unsaved change. */
+function resetKeepingLaterEdits(
+  form: SettingsForm,
+  savedValues: SettingsFormValues,
+  submittedValues: SettingsFormValues,
+): void {
+  const currentValues = form.getValues();
+  form.reset(savedValues, { keepDirtyValues: false });
+  for (const name of FIELD_NAMES) {
+    if (!shallowEqual(currentValues[name], submittedValues[name])) {
+      form.setValue(name, currentValues[name], { shouldDirty: true });
+    }
+  }
+}
+
 export function useSettingsForm(): SettingsEditor {
   const { t } = useTranslation('settings');
   const { settings } = useProfile();
@@ -69,8 +87,9 @@ export function useSettingsForm(): SettingsEditor {
     warnings.some(warning => warning.kind === kind);
 
   async function saveSettings(next: EditableSettings): Promise<void> {
+    const submittedValues = form.getValues();
     await updateSettings(next).unwrap();
-    form.reset(toSettingsFormValues(next), { keepDirtyValues: false });
+    resetKeepingLaterEdits(form, toSettingsFormValues(next), submittedValues);
     showToast(t('saved'));
   }
 

@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { openTab } from '../../../e2e/phone/screen-actions';
 import { openDate } from '../../../e2e/support/date-controls';
 import {
   failRequests,
@@ -7,10 +8,6 @@ import {
 } from '../../../e2e/support/request-faults';
 import { createOrganisationFixture } from '../../fixtures/organisation-fixture';
 import type { Scenarios } from '../scenario';
-
-async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).click();
-}
 
 async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name }).click();

@@ -4,7 +4,10 @@ import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { User } from '../../../domain/schemas/user';
-import { getMonthRange } from '../../../domain/time/calendar-date';
+import {
+  getMonthRange,
+  type DateRange,
+} from '../../../domain/time/calendar-date';
 import { useAttendanceDays } from '../../hooks/use-attendance-days';
 import { useToday } from '../../hooks/use-now';
 import { SPACING } from '../../themes/tokens';
@@ -28,7 +31,9 @@ export function AttendanceMonth({ user }: AttendanceMonthProps): JSX.Element {
   const navigation = useNavigation();
   const today = useToday();
   const paddingBottom = useBottomInset();
-  const [month, setMonth] = useState(getMonthRange(today));
+  // A tab stays mounted for days, so it follows the current month until one is chosen.
+  const [chosenMonth, setChosenMonth] = useState<DateRange | null>(null);
+  const month = chosenMonth ?? getMonthRange(today);
   const query = useAttendanceDays(user, month);
   const days = query.currentData ?? [];
 
@@ -42,7 +47,7 @@ export function AttendanceMonth({ user }: AttendanceMonthProps): JSX.Element {
         <MonthGrid
           month={month}
           maxDate={today}
-          onMonthChange={setMonth}
+          onMonthChange={setChosenMonth}
           renderDay={date => (
             <AttendanceDayCell
               date={date}

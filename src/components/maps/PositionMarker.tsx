@@ -2,10 +2,11 @@ import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Coordinate } from '../../../domain/geo/coordinate';
+import type { LiveState } from '../../../domain/live/live-person';
 import { applyOpacity, RADII } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
 import { IconCircle } from '../badges/IconCircle';
-import { MOTION_APPEARANCES, type MotionStatus } from '../badges/motion-status';
+import { MOTION_APPEARANCES } from '../badges/motion-status';
 import { usePlatformViews } from '../platform-views';
 
 const MARKER_SIZE = 48;
@@ -14,7 +15,7 @@ const BEARING_STEP_DEG = 15;
 
 interface PositionMarkerProps {
   coordinate: Coordinate;
-  status: MotionStatus;
+  status: LiveState;
   bearingDeg: number | null;
   accessibilityLabel?: string;
 }
@@ -26,7 +27,7 @@ export function PositionMarker({
   accessibilityLabel,
 }: PositionMarkerProps): JSX.Element {
   const { MapMarker } = usePlatformViews();
-  const { colors, tones } = useTheme();
+  const { colors, tones, scheme } = useTheme();
   const { icon, tone } = MOTION_APPEARANCES[status];
   const isMoving = status === 'moving';
   const rotationDeg = isMoving
@@ -38,7 +39,7 @@ export function PositionMarker({
       width={MARKER_SIZE}
       height={MARKER_SIZE}
       zIndex={10}
-      appearanceKey={`${status}-${rotationDeg}`}
+      appearanceKey={`${scheme}:${status}:${rotationDeg}`}
       accessibilityLabel={accessibilityLabel}
     >
       <View

@@ -55,7 +55,7 @@ export function RouteBrowser({
         <TextBlock
           isHeading
           variant={title === undefined ? 'heading' : 'title'}
-          title={title ?? formatDate(date, 'long')}
+          title={title ?? formatDate(date, 'short')}
           subtitle={route ? describeRoute(route) : undefined}
         />
         <PillButton

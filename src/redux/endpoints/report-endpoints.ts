@@ -8,10 +8,15 @@ export const {
   useGetDailyRouteQuery,
   useBuildReportQuery,
   useExportReportMutation,
-} = baseApi.injectEndpoints({
-  endpoints: build => ({
-    getDailyRoute: defineCallableQuery(build, 'getDailyRoute'),
-    buildReport: defineCallableQuery(build, 'buildReport'),
-    exportReport: defineCallableMutation(build, 'exportReport'),
-  }),
-});
+} = baseApi
+  .injectEndpoints({
+    endpoints: build => ({
+      getDailyRoute: defineCallableQuery(build, 'getDailyRoute'),
+      buildReport: defineCallableQuery(build, 'buildReport'),
+      exportReport: defineCallableMutation(build, 'exportReport'),
+    }),
+  })
+  .enhanceEndpoints({
+    addTagTypes: ['Report'],
+    endpoints: { buildReport: { providesTags: ['Report'] } },
+  });

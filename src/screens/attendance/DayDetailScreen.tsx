@@ -15,6 +15,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { useProfile } from '../../hooks/use-profile';
 import type { StackScreenProps } from '../../navigation/route-params';
 import { useGetMembersQuery } from '../../redux/endpoints/people-endpoints';
+import { MemberNotFound } from '../employees/MemberNotFound';
 import { DayActions } from './DayActions';
 import { DayFiguresCard } from './DayFiguresCard';
 
@@ -42,7 +43,13 @@ export function DayDetailScreen({
         <DayDetail user={viewer} date={date} />
       ) : (
         <QueryState query={membersQuery} skeletonHeights={SKELETON_HEIGHTS}>
-          {() => member && <DayDetail user={member} date={date} />}
+          {() =>
+            member ? (
+              <DayDetail user={member} date={date} />
+            ) : (
+              <MemberNotFound />
+            )
+          }
         </QueryState>
       )}
     </ScrollScreen>

@@ -2,7 +2,6 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Eye from 'lucide-react-native/icons/eye';
 import Route from 'lucide-react-native/icons/route';
 import ShieldUser from 'lucide-react-native/icons/shield-user';
-import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -26,6 +25,7 @@ import { useGetMembersQuery } from '../../redux/endpoints/people-endpoints';
 import { SPACING } from '../../themes/tokens';
 import { useTheme } from '../../themes/use-theme';
 import { MemberHeader } from './MemberHeader';
+import { MemberNotFound } from './MemberNotFound';
 
 /** On a shorter screen, the route needs the room of the badges. */
 const MIN_HEIGHT_FOR_ROUTE_BADGES = 700;
@@ -33,7 +33,7 @@ const MIN_HEIGHT_FOR_ROUTE_BADGES = 700;
 export function EmployeeDetailScreen({
   route: { params },
 }: StackScreenProps<'EmployeeDetail'>): JSX.Element {
-  const { t } = useTranslation(['people', 'errors']);
+  const { t } = useTranslation('people');
   const query = useGetMembersQuery();
   const member = query.currentData?.find(({ id }) => id === params.userId);
 
@@ -43,14 +43,7 @@ export function EmployeeDetailScreen({
         <>
           <StackHeader title={t('detail.title')} />
           <QueryState query={query} hasGutters>
-            {() => (
-              <ScreenEmptyState
-                icon={UserX}
-                tone="neutral"
-                title={t('detail.notFound')}
-                message={t('errors:memberNotFound')}
-              />
-            )}
+            {() => <MemberNotFound />}
           </QueryState>
         </>
       ) : (

@@ -35,6 +35,7 @@ export function MoveMemberSheet({
       title={t('actions.move')}
       message={t('move.message', { name: member.name })}
       confirmLabel={t('move.action')}
+      isConfirmDisabled={teamId === member.teamId}
       onConfirm={() => moveMember().then(onDone)}
       onClose={onClose}
     >

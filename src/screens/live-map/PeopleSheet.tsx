@@ -142,11 +142,7 @@ function SheetBackground(): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  button: {
-    position: 'absolute',
-
-    right: SPACING.lg,
-  },
+  button: { position: 'absolute', right: SPACING.lg },
   background: {
     borderWidth: StyleSheet.hairlineWidth,
     borderBottomWidth: 0,

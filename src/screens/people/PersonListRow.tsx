@@ -16,7 +16,7 @@ interface PersonListRowProps {
   onPress: () => void;
 }
 
-/** A row of the People lists: a member, an invite or a consent record. */
+/** A row of the People lists: a member or a consent record. */
 export function PersonListRow({
   leading,
   title,

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Flag from 'lucide-react-native/icons/flag';
-import Lock from 'lucide-react-native/icons/lock';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
@@ -17,14 +15,12 @@ export function PayrollLinks(): JSX.Element {
       <PillButton
         isCompact
         variant="secondary"
-        icon={Flag}
         label={itemCount > 0 ? `${t('title')} · ${itemCount}` : t('title')}
         onPress={() => navigation.navigate('ReviewQueue')}
       />
       <PillButton
         isCompact
         variant="secondary"
-        icon={Lock}
         label={t('periods.title')}
         onPress={() => navigation.navigate('PayPeriods')}
       />

@@ -14,6 +14,8 @@ interface ReportLineProps {
   dateText?: string;
   title: string;
   subtitle?: string;
+  /** Stands below the columns, across the whole line. */
+  note?: string;
   /** Without it, the line is the table's heading. */
   onPress?: () => void;
   children: ReactNode;
@@ -24,33 +26,41 @@ export function ReportLine({
   dateText,
   title,
   subtitle,
+  note,
   onPress,
   children,
 }: ReportLineProps): JSX.Element {
   const { colors } = useTheme();
   const isHeading = onPress === undefined;
   const content = (
-    <Row gap="sm" style={[styles.line, { borderColor: colors.border }]}>
-      {dateText !== undefined && (
-        <Typography
-          variant="secondary"
-          color="textSecondary"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={styles.date}
-        >
-          {dateText}
+    <View style={[styles.line, { borderColor: colors.border }]}>
+      <Row gap="sm">
+        {dateText !== undefined && (
+          <Typography
+            variant="secondary"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.date}
+          >
+            {dateText}
+          </Typography>
+        )}
+        <TextBlock
+          title={title}
+          subtitle={subtitle}
+          variant={isHeading ? 'secondary' : 'body'}
+          weight={isHeading ? 'regular' : 'medium'}
+          color={isHeading ? 'textSecondary' : 'textPrimary'}
+          numberOfLines={2}
+        />
+        <View style={styles.value}>{children}</View>
+      </Row>
+      {note !== undefined && (
+        <Typography variant="caption" color="textSecondary" align="right">
+          {note}
         </Typography>
       )}
-      <TextBlock
-        title={title}
-        subtitle={subtitle}
-        variant={isHeading ? 'secondary' : 'body'}
-        weight={isHeading ? 'regular' : 'medium'}
-        color={isHeading ? 'textSecondary' : 'textPrimary'}
-        numberOfLines={2}
-      />
-      <View style={styles.value}>{children}</View>
-    </Row>
+    </View>
   );
   return isHeading ? (
     content
@@ -62,9 +72,10 @@ export function ReportLine({
 const styles = StyleSheet.create({
   line: {
     minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
     paddingVertical: SPACING.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  date: { width: 84 },
+  date: { width: 60 },
   value: { alignItems: 'flex-end' },
 });

@@ -13,6 +13,7 @@ import { Row } from '../../components/layout/Stack';
 import { Figure } from '../../components/text/Figure';
 import { Typography } from '../../components/text/Typography';
 import { useFormatters } from '../../hooks/use-formatters';
+import type { Formatters } from '../../i18n/formatters';
 import { getDayStatus } from '../../themes/day-status';
 import { useTheme } from '../../themes/use-theme';
 import { ReportLine } from './ReportLine';
@@ -42,6 +43,14 @@ export function ReportRowItem({
   }
 }
 
+/** On two lines, which leaves the width to the name. */
+function formatRowDate(
+  date: string,
+  formatDate: Formatters['formatDate'],
+): string {
+  return `${formatDate(date, 'shortWeekday')}\n${formatDate(date, 'dayMonth')}`;
+}
+
 interface DayItemProps {
   row: DayRow;
   type: 'distance' | 'attendance';
@@ -53,13 +62,16 @@ function DayItem({ row, type }: DayItemProps): JSX.Element {
   const { colors } = useTheme();
   const { formatDate, formatDistanceValue, distanceUnit } = useFormatters();
   const { userId, date, clockIn, clockOut } = row;
-  const hasTimes = type === 'attendance' && clockIn !== null;
+  // While the shift runs, `clockOut` is only the latest point.
+  const times = row.isInProgress
+    ? t('from', { time: clockIn })
+    : `${clockIn}–${clockOut}`;
 
   return (
     <ReportLine
-      dateText={formatDate(date, 'short')}
+      dateText={formatRowDate(date, formatDate)}
       title={row.employee}
-      subtitle={hasTimes ? `${clockIn}–${clockOut}` : undefined}
+      subtitle={type === 'attendance' && clockIn !== null ? times : undefined}
       onPress={() => navigation.navigate('DayDetail', { userId, date })}
     >
       <Row gap="sm">
@@ -120,15 +132,17 @@ interface SiteVisitItemProps {
 }
 
 function SiteVisitItem({ row }: SiteVisitItemProps): JSX.Element {
+  const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const { formatDate, formatDuration } = useFormatters();
   const { userId, date } = row;
 
   return (
     <ReportLine
-      dateText={formatDate(date, 'short')}
+      dateText={formatRowDate(date, formatDate)}
       title={row.employee}
       subtitle={row.site}
+      note={row.hasExit ? undefined : t('noExit')}
       onPress={() => navigation.navigate('DayDetail', { userId, date })}
     >
       <Figure variant="heading" value={formatDuration(row.durationMs)} />

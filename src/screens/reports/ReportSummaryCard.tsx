@@ -58,6 +58,14 @@ export function ReportSummaryCard({
               />
             ))}
           </ListGroup>
+          {report.siteTotals.length > MAX_LISTED_SITE_COUNT && (
+            <Typography variant="secondary" color="textSecondary">
+              {t('totals.listedSites', {
+                listedCount: MAX_LISTED_SITE_COUNT,
+                siteCount: report.siteTotals.length,
+              })}
+            </Typography>
+          )}
         </Section>
       )}
     </Column>

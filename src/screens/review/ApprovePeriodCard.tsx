@@ -23,7 +23,7 @@ export function ApprovePeriodCard(): JSX.Element {
   const today = useToday();
   const [range, setRange] = useState(getPresetRange('lastWeek', today));
   const [isConfirming, setIsConfirming] = useState(false);
-  const { isLocked, openItemCount, approvePeriod } = usePeriodApproval(range);
+  const { isLocked, reviewWarning, approvePeriod } = usePeriodApproval(range);
 
   return (
     <Card>
@@ -42,12 +42,8 @@ export function ApprovePeriodCard(): JSX.Element {
       {isLocked && (
         <Notice icon={Lock} message={t('periods.alreadyApproved')} />
       )}
-      {openItemCount > 0 && (
-        <Notice
-          icon={Flag}
-          tone="warning"
-          message={t('periods.openItems', { count: openItemCount })}
-        />
+      {reviewWarning !== null && (
+        <Notice icon={Flag} tone="warning" message={reviewWarning} />
       )}
       <PillButton
         icon={Lock}
