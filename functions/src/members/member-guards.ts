@@ -1,10 +1,15 @@
 import type { Query } from 'firebase-admin/firestore';
-import { DomainError } from '../../../domain/errors';
+import { DomainError, type ErrorReason } from '../../../domain/errors';
 import { LIMITS } from '../../../domain/limits';
 import type { User } from '../../../domain/schemas/user';
-import type { OrganisationScope } from '../platform/organisation-data';
+import { getCollection } from '../platform/collections';
+import {
+  readOwnDocument,
+  type OrganisationScope,
+} from '../platform/organisation-data';
 import type { TransactionScope } from '../platform/organisation-transaction';
 import { readDocuments } from '../platform/read-documents';
+import type { Server } from '../platform/server';
 import { queryMembers } from './member-documents';
 
 function queryActiveMembers(scope: OrganisationScope): Query<User> {
@@ -38,6 +43,24 @@ export async function assertNotLastAdmin(
   if (admins.every(admin => admin.id === member.id)) {
     throw new DomainError('lastAdmin');
   }
+}
+
+/** The member `userId`, when `caller` is that person or an admin of their organisation. */
+export async function readPermittedMember(
+  { firestore }: Server,
+  caller: User,
+  userId: string,
+  missingReason: ErrorReason,
+): Promise<User> {
+  if (userId === caller.id) {
+    return caller;
+  }
+  if (caller.role !== 'admin') {
+    throw new DomainError('forbidden');
+  }
+  const reference = getCollection(firestore, 'User').doc(userId);
+  const scope = { firestore, orgId: caller.orgId };
+  return readOwnDocument(scope, reference, missingReason);
 }
 
 export function assertNotDeleted(member: User): void {

@@ -6,8 +6,9 @@ import type { Organisation } from '../../../domain/schemas/organisation';
 import type { User } from '../../../domain/schemas/user';
 import type { TextFile } from '../../../domain/text-file';
 import { HOUR_MS } from '../../../domain/time/durations';
+import { readPermittedMember } from '../members/member-guards';
 import { getCollection } from '../platform/collections';
-import { readMember, readOrganisation } from '../platform/organisation-data';
+import { readOrganisation } from '../platform/organisation-data';
 import type { Server } from '../platform/server';
 import { buildCsvFile, buildJsonFile, formatInstant } from './export-files';
 import { exportPointPage, parseCursor, POINTS_PER_PAGE } from './export-points';
@@ -16,18 +17,17 @@ import { RECORD_TABLES } from './export-tables';
 
 /** The caller, or for an admin a former member. */
 async function readSubject(
-  { firestore }: Server,
+  server: Server,
   caller: User,
   userId: string,
 ): Promise<User> {
-  if (userId === caller.id) {
-    return caller;
-  }
-  if (caller.role !== 'admin') {
-    throw new DomainError('forbidden');
-  }
-  const member = await readMember({ firestore, orgId: caller.orgId }, userId);
-  if (member.active) {
+  const member = await readPermittedMember(
+    server,
+    caller,
+    userId,
+    'memberNotFound',
+  );
+  if (member.id !== caller.id && member.active) {
     throw new DomainError('memberStillActive');
   }
   return member;

@@ -1,6 +1,5 @@
 import type { CallableRequest } from '../../../domain/api/requests';
 import type { CallableResponse } from '../../../domain/api/responses';
-import { DomainError } from '../../../domain/errors';
 import type { RecordedRoute } from '../../../domain/route/recorded-route';
 import type { User } from '../../../domain/schemas/user';
 import {
@@ -12,26 +11,9 @@ import {
   getDailyRouteReference,
   hasErasedPoints,
 } from '../ingestion/location-collections';
+import { readPermittedMember } from '../members/member-guards';
 import { getCollection } from '../platform/collections';
-import { readOwnDocument } from '../platform/organisation-data';
 import type { Server } from '../platform/server';
-
-/** The route's owner, when `caller` is that person or an admin of their organisation. */
-async function readOwner(
-  { firestore }: Server,
-  caller: User,
-  userId: string,
-): Promise<User> {
-  if (userId === caller.id) {
-    return caller;
-  }
-  if (caller.role !== 'admin') {
-    throw new DomainError('forbidden');
-  }
-  const reference = getCollection(firestore, 'User').doc(userId);
-  const scope = { firestore, orgId: caller.orgId };
-  return readOwnDocument(scope, reference, 'forbidden');
-}
 
 async function readRoute(
   { firestore }: Server,
@@ -79,7 +61,12 @@ export async function getDailyRoute(
   caller: User,
   request: CallableRequest<'getDailyRoute'>,
 ): Promise<CallableResponse<'getDailyRoute'>> {
-  const owner = await readOwner(server, caller, request.userId);
+  const owner = await readPermittedMember(
+    server,
+    caller,
+    request.userId,
+    'forbidden',
+  );
   const route = await readRoute(server, owner, request.date);
   if (route !== null && owner.id !== caller.id) {
     await recordRouteView(server, caller, request);

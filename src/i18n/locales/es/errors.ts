@@ -63,10 +63,10 @@ export const errors: Record<ErrorReason, string> = {
   teamNotEmpty: 'Saca a todas las personas de este equipo antes de eliminarlo.',
   teamLimitReached: `Una organización puede tener como máximo ${LIMITS.teamsPerOrganisation} equipos.`,
 
-  geofenceNotFound: 'Esta geocerca no está en tu organización.',
-  geofenceLimitReached: `Una organización puede tener como máximo ${LIMITS.geofencesPerOrganisation} geocercas.`,
+  geofenceNotFound: 'Esta zona no está en tu organización.',
+  geofenceLimitReached: `Una organización puede tener como máximo ${LIMITS.geofencesPerOrganisation} zonas.`,
   geofenceHistoryFull:
-    'Hay demasiados cambios de geocercas registrados. Los antiguos se borran al vencer el plazo de conservación.',
+    'Hay demasiados cambios de zonas registrados. Los antiguos se borran al vencer el plazo de conservación.',
   coordinateInvalid:
     'Escribe una latitud y una longitud, como 52.6184, -1.4271.',
   radiusOutOfRange: `El radio debe estar entre ${GEOFENCE_RADIUS_RANGE.min} y ${GEOFENCE_RADIUS_RANGE.max} m.`,
