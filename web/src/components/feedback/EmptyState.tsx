@@ -32,7 +32,7 @@ export function EmptyState({
         {title}
       </Title>
       {message && (
-        <Text c="dimmed" maw={380}>
+        <Text c="dimmed" maw={380} textWrap="balance">
           {message}
         </Text>
       )}

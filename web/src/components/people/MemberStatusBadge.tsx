@@ -16,6 +16,7 @@ export function MemberStatusBadge({
 }: MemberStatusBadgeProps): JSX.Element {
   return (
     <Badge
+      title={label}
       color={LIVE_STATE_TONES[state ?? 'off']}
       leftSection={state && <LiveStateIcon state={state} />}
     >

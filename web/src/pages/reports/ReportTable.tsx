@@ -25,7 +25,7 @@ const WIDE_WINDOW_QUERY = '(min-width: 1400px)';
 const MIN_TABLE_WIDTHS = {
   distance: 700,
   attendance: 740,
-  timesheet: 950,
+  timesheet: 980,
   siteVisits: 700,
 };
 

@@ -165,13 +165,13 @@ export function listTimesheetColumns(
     createNumberColumn(
       'absentDayCount',
       t('attendance:status.absent'),
-      88,
+      96,
       formatNumber,
     ),
     createNumberColumn(
       'leaveDayCount',
       t('attendance:status.leave'),
-      88,
+      96,
       formatNumber,
     ),
     createNumberColumn(
