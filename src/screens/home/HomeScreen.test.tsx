@@ -50,6 +50,21 @@ test('after the shift, Today shows no clock-out until the person clocks out', as
   expect(screen.getByLabelText('Clock-out –')).toBeTruthy();
 });
 
+test('a night shift can be clocked out just after it ends', async () => {
+  const phone = await startPhone({
+    settings: { workStart: '22:00', workEnd: '06:00' },
+    startTime: parseTime('22:00'),
+  });
+  await phone.tracking.clockIn();
+  await phone.advanceTo(parseTime('06:05') + DAY_MS);
+  const { pressButton } = await renderApp(phone);
+
+  await pressButton('Clock out');
+  await pressButton('Clock out');
+
+  expect(screen.getByLabelText('Clock-out 06:05')).toBeTruthy();
+});
+
 test('a break that would outlast the shift is offered until the shift’s end', async () => {
   const phone = await startTrackingPhone({ startTime: parseTime('16:20') });
   const { pressButton } = await renderApp(phone);
