@@ -9,6 +9,14 @@ import { registerBrowserCleanup } from '../support/register-cleanup';
 
 registerBrowserCleanup();
 
+test('the app hides the splash screen', async () => {
+  const { controls } = await openPhone();
+
+  await waitUntil(async () =>
+    expect((await controls.getState()).isSplashVisible).toBe(false),
+  );
+});
+
 test('an offline phone cannot reach the server', async () => {
   const { admin } = await createOrganisationFixture();
   const { controls } = await openPhone({ isOnline: false });

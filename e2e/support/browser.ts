@@ -4,6 +4,17 @@ import { getChromiumPath } from '../../dev/launcher/find-executable';
 
 const TIMEOUT_MS = 60_000;
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each page's hidden address bar would start a renderer, for a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, of which these affect how pages load and close.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'PaintHolding',
+];
+
 export const DESKTOP_SIZE = { width: 1440, height: 900 };
 
 export interface PageOptions {
@@ -31,6 +42,7 @@ function getBrowser(): Promise<Browser> {
     executablePath: getChromiumPath(),
     args: [
       '--disable-background-networking',
+      `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
       '--no-proxy-server',
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOCAL_HOST}`,
       // The web panel's map needs WebGL, also on a machine without a GPU.
