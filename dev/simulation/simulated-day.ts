@@ -13,7 +13,7 @@ const SPEED_MPS = 11;
 const REQUESTS_PER_PROFILE = 4;
 const REQUESTS_PER_USER_AND_SETTINGS = 2;
 
-export interface DayCounts {
+interface DayCounts {
   fixCount: number;
   pointCount: number;
   /** Commits of DeviceStatus, with or without points. Each starts one function call. */

@@ -29,7 +29,7 @@ import {
   type SimulatedServer,
 } from './simulated-server';
 
-export interface PhoneOptions extends StandInOptions {
+interface PhoneOptions extends StandInOptions {
   /** For a second phone. By default the phone gets a server of its own. */
   server?: SimulatedServer;
   organisation?: Partial<Organisation>;

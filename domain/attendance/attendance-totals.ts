@@ -1,6 +1,6 @@
 import type { DailyAttendance } from './daily-attendance';
 
-export interface AttendanceTotals {
+interface AttendanceTotals {
   dayCounts: Record<DailyAttendance['status'], number>;
   workedMs: number;
   distanceKm: number;

@@ -6,7 +6,7 @@ import { toInstant } from '../time/time-zone';
 import { applyCorrection } from './derive-figures';
 
 /** Times are `HH:mm`. Null leaves a figure as it is. */
-export interface CorrectionInput {
+interface CorrectionInput {
   clockIn: string | null;
   clockOut: string | null;
   distanceKm: number | null;

@@ -17,7 +17,7 @@ export const MAX_CLOCK_OUT_DELAY_MS = HOUR_MS;
 /** The server's clock confirms a manual time that it received within this delay, or this early. */
 const MAX_RECEIPT_OFFSET_MS = 5 * MINUTE_MS;
 
-export type CurrentFigures = AttendanceFigures & { needsReview: boolean };
+type CurrentFigures = AttendanceFigures & { needsReview: boolean };
 
 /**
  * What a day's inputs mean for pay. Without `now`, the shift counts as finished,

@@ -60,4 +60,3 @@ export const pushMessageSchema = z.object({
   body: z.string(),
   createdAt: instantSchema,
 });
-export type PushMessage = z.output<typeof pushMessageSchema>;

@@ -10,7 +10,7 @@ export const SIGNAL_GAP_MS = 15 * MINUTE_MS;
 const MAX_SPEED_MPS = 55;
 const METRES_PER_KM = 1_000;
 
-export type DayDistance = Pick<TrackedDay, 'distanceKm' | 'gapDistanceKm'>;
+type DayDistance = Pick<TrackedDay, 'distanceKm' | 'gapDistanceKm'>;
 
 /** Sums accurate, plausible pairs of points. No pair joins two sessions. */
 export function measureDistance(

@@ -6,7 +6,7 @@ import type { TrackingService } from '../services/tracking/tracking-contract';
 import { createTrackingService } from '../services/tracking/tracking-service';
 import { createCoreRuntime, type CoreRuntime } from './core-runtime';
 
-export interface AppDependencies {
+interface AppDependencies {
   device: Device;
   firebaseConfig: FirebaseConfig;
 }

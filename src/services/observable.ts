@@ -6,7 +6,7 @@ export interface Observable<Value> {
   subscribe: (listener: (value: Value) => void) => Unsubscribe;
 }
 
-export interface WritableObservable<Value> extends Observable<Value> {
+interface WritableObservable<Value> extends Observable<Value> {
   setValue: (value: Value) => void;
 }
 

@@ -2,7 +2,7 @@ import type { Auth, UserRecord } from 'firebase-admin/auth';
 import { z } from 'zod';
 import type { User } from '../../../domain/schemas/user';
 
-export interface NewAccount {
+interface NewAccount {
   name: string;
   email: string;
   password: string;

@@ -13,7 +13,7 @@ export interface Mail {
 /** Resolves to whether the SMTP server accepted the mail. It never rejects. */
 export type MailSender = (mail: Mail) => Promise<boolean>;
 
-export interface SmtpConfig {
+interface SmtpConfig {
   /** `smtps://user:password@host:465`, or `smtp://` for STARTTLS. */
   url: string;
   from: string;

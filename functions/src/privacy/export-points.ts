@@ -16,7 +16,7 @@ export const POINTS_PER_PAGE = 20_000;
 /** `{page number}:{seconds}:{nanoseconds}:{point id}`, naming the last point of the previous page. */
 const CURSOR_PATTERN = /^(\d{1,6}):(\d{1,11}):(\d{1,9}):([A-Za-z0-9][\w-]*)$/;
 
-export interface PointCursor {
+interface PointCursor {
   pageNumber: number;
   ts: Timestamp;
   pointId: string;

@@ -3,7 +3,7 @@ import { splitRange, type DateRange } from '../../../domain/time/calendar-date';
 import { concatSources, mapSource } from '../firebase/live-source';
 import { queryOrganisation, type MemberScope } from './member-scope';
 
-export interface AttendanceFilter extends DateRange {
+interface AttendanceFilter extends DateRange {
   /** Null, for admins, is everyone. */
   userId: string | null;
 }

@@ -3,7 +3,7 @@ import type { DeviceStatus } from '../../../domain/schemas/tracking';
 import { mapSource } from '../firebase/live-source';
 import { queryOrganisation, type MemberScope } from './member-scope';
 
-export type DeviceStatusesByUserId = Record<string, DeviceStatus>;
+type DeviceStatusesByUserId = Record<string, DeviceStatus>;
 
 /** The unread count shows as "99+" from here on. */
 const UNREAD_ALERT_LIMIT = 100;
