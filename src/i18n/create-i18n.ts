@@ -1,4 +1,5 @@
 import { createInstance, type i18n } from 'i18next';
+import { LIMITS } from '../../domain/limits';
 import { LANGUAGES, type Language } from '../../domain/schemas/primitives';
 import { english } from './locales/english';
 import { spanish } from './locales/spanish';
@@ -11,8 +12,11 @@ export function createI18n(language: Language): i18n {
     resources: { en: english, es: spanish },
     defaultNS: 'common',
     initAsync: false,
-    // React escapes what it renders, and notifications are plain text.
-    interpolation: { escapeValue: false },
+    interpolation: {
+      // React escapes what it renders, and notifications are plain text.
+      escapeValue: false,
+      defaultVariables: { limits: LIMITS },
+    },
   });
   return instance;
 }
