@@ -1,6 +1,6 @@
 import type { Invite } from '../schemas/invite';
 
-export type InviteStatus = 'sent' | 'mailFailed' | 'open' | 'expired';
+type InviteStatus = 'sent' | 'mailFailed' | 'open' | 'expired';
 
 /** `isMailSent` is the result of mailing the invite just now, or null for one from earlier. */
 export function getInviteStatus(

@@ -4,7 +4,7 @@ import { listWidenedTerms, type WidenedTerm } from '../consent/widened-terms';
 import type { ConsentTerms } from '../schemas/consent';
 import type { Settings, WorkHours } from '../schemas/settings';
 
-export interface SettingsEffects {
+interface SettingsEffects {
   /** With any of these, every employee is asked for consent again. */
   widenedTerms: WidenedTerm[];
   /** The next nightly job deletes routes that the saved retention would keep. */
@@ -31,7 +31,7 @@ export function doHoursNeedConsent(
   return listWidenedTerms(terms, { ...terms, ...hours }).length > 0;
 }
 
-export type BatteryUse = 'high' | 'balanced' | 'low';
+type BatteryUse = 'high' | 'balanced' | 'low';
 
 const BALANCED_INTERVAL_SEC = { min: 60, max: 180 };
 

@@ -6,7 +6,7 @@ import {
   type Coordinate,
 } from '../geo/coordinate';
 
-export const TILE_SIZE_PT = 256;
+const TILE_SIZE_PT = 256;
 
 export interface Viewport {
   /** `west` is greater than `east` when the view crosses the antimeridian. */

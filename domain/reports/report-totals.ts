@@ -3,7 +3,7 @@ import { listDates, type DateRange } from '../time/calendar-date';
 import type { DayRow, SiteVisitRow, TimesheetRow } from './report';
 import { roundToHundredths } from './rounding';
 
-export interface DayRowTotals {
+interface DayRowTotals {
   presentCount: number;
   partialCount: number;
   /** Without leave, and without shifts in progress. */
@@ -12,12 +12,12 @@ export interface DayRowTotals {
   distanceKm: number;
 }
 
-export type TimesheetTotals = Omit<
+type TimesheetTotals = Omit<
   TimesheetRow,
   'userId' | 'employee' | 'team' | 'email'
 >;
 
-export interface SiteVisitTotals {
+interface SiteVisitTotals {
   visitCount: number;
   siteCount: number;
   durationMs: number;

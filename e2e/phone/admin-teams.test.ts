@@ -133,7 +133,7 @@ describe('invites', () => {
   test('the sheet shares the code that was mailed', async () => {
     const { page, controls, email, code } = await sendInvite();
 
-    await pressTopSheetButton(page, 'Share code');
+    await pressTopSheetButton(page, 'Share');
 
     const codeText = expect.stringContaining(formatInviteCode(code));
     expect(await waitForMail(email)).toMatchObject({ text: codeText });

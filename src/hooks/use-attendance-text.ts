@@ -5,7 +5,7 @@ import { useFormatters } from './use-formatters';
 
 export const NO_VALUE = '–';
 
-export interface FigureChange {
+interface FigureChange {
   label: string;
   from: string;
   to: string;

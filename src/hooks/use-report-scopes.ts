@@ -10,7 +10,7 @@ export interface ReportScope {
   userId: string | null;
 }
 
-export interface ReportScopeOption extends ReportScope {
+interface ReportScopeOption extends ReportScope {
   value: string;
   label: string;
   description: string;

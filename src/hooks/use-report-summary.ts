@@ -19,7 +19,7 @@ export interface ChartBar {
   valueText: string;
 }
 
-export interface ReportSummary {
+interface ReportSummary {
   total: { value: string; unit?: string };
   secondary: { label: string; value: string };
   /** One per date. Empty for the Timesheet, whose rows have no date. */

@@ -6,7 +6,7 @@ import { addDays, type DateRange } from '../../domain/time/calendar-date';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
 import { toLocalDate, toLocalTime } from '../../domain/time/time-zone';
 
-export interface FormatterOptions {
+interface FormatterOptions {
   t: TFunction<'format'>;
   language: Language;
   timeZone: string;

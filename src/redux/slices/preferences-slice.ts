@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '../../../domain/schemas/primitives';
 
-export interface Preferences {
+interface Preferences {
   theme: 'system' | 'light' | 'dark';
   language: 'system' | Language;
   /** The consent prompt that the person answered with "Not now". */
