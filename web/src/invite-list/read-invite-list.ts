@@ -4,7 +4,7 @@ import emailAddresses from 'email-addresses';
 import { LIMITS } from '../../../domain/limits';
 import { emailSchema } from '../../../domain/schemas/primitives';
 
-export type ListProblem =
+type ListProblem =
   | 'noRows'
   | 'notUtf8Text'
   | 'unclosedQuote'
