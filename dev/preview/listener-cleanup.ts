@@ -18,6 +18,8 @@ interface Channel {
   /** The emulator skips repeated message offsets, and waits at a gap in them. */
   deliveredCount: number;
   sentCount: number;
+  /** False until the emulator has received the removals, which needs a network. */
+  isRemoved: boolean;
 }
 
 interface ListenMessage {
@@ -48,6 +50,7 @@ async function sendMessages(request: Request): Promise<Response> {
     connection: new AbortController(),
     deliveredCount: 0,
     sentCount: 0,
+    isRemoved: false,
   };
   const form = new URLSearchParams(await request.clone().text());
   const endOffset = Number(form.get('ofs')) + Number(form.get('count'));
@@ -91,7 +94,7 @@ function buildRemovalForm(channel: Channel): URLSearchParams {
 
 async function closeChannel(sessionId: string): Promise<void> {
   const channel = channelsBySessionId.get(sessionId);
-  if (channel === undefined || channel.connection.signal.aborted) {
+  if (channel === undefined || channel.isRemoved) {
     return;
   }
   // The SDK fails an assertion when it hears of a removal that it did not ask for.
@@ -101,11 +104,12 @@ async function closeChannel(sessionId: string): Promise<void> {
   url.searchParams.set('AID', '0');
   const body = buildRemovalForm(channel);
   await sendRequest(url, { method: 'POST', body, keepalive: true });
+  channel.isRemoved = true;
   url.searchParams.set('TYPE', 'terminate');
   sendBeacon(url);
 }
 
-/** A failure is ignored: it means that the emulator is gone, or that a test blocks it. */
+/** A failure means that the emulator is gone, or that a test blocks it. The next call tries again. */
 async function closeChannels(
   sessionIds = [...channelsBySessionId.keys()],
 ): Promise<void> {

@@ -4,8 +4,10 @@ import { createOrganisationFixture } from '../../dev/fixtures/organisation-fixtu
 import { waitUntil } from '../../dev/fixtures/wait-until';
 import { waitForMail } from '../../dev/mail/read-inbox';
 import { callFunction } from '../../src/services/firebase/call-function';
+import { closePages } from '../support/browser';
 import { openPhone } from '../support/phone';
 import { registerBrowserCleanup } from '../support/register-cleanup';
+import { stallRequests } from '../support/request-faults';
 
 registerBrowserCleanup();
 
@@ -42,6 +44,23 @@ test('going offline aborts the connection of an open listener', async () => {
   expect(request.failure()?.errorText).toBe('net::ERR_ABORTED');
 });
 
+test('closing a page that lost its network removes its listeners from the emulator', async () => {
+  const { admin } = await createOrganisationFixture();
+  const { page } = await openPhone({ user: admin });
+  await page.getByText('Invite your first team member').waitFor();
+  await page.context().setOffline(true);
+  const removalStatuses: number[] = [];
+  page.on('response', response => {
+    if (response.request().postData()?.includes('removeTarget')) {
+      removalStatuses.push(response.status());
+    }
+  });
+
+  await closePages();
+
+  expect(removalStatuses).toContain(200);
+});
+
 test('a killed app starts again with the same person signed in', async () => {
   const fixture = await createOrganisationFixture({ settings: ALL_HOURS });
   const employee = await fixture.addMember();
@@ -55,6 +74,20 @@ test('a killed app starts again with the same person signed in', async () => {
   await waitUntil(async () =>
     expect((await controls.getTrackingSnapshot())?.consent).toEqual(consent),
   );
+});
+
+test('a request that a kill cuts off gives no crash report', async () => {
+  const { admin } = await createOrganisationFixture();
+  const { page, controls } = await openPhone();
+  await stallRequests(page, 'registerDevice');
+  await Promise.all([
+    page.waitForRequest('**/registerDevice'),
+    controls.signIn(admin.email),
+  ]);
+
+  await controls.killApp();
+
+  expect((await controls.getState()).crashReports).toEqual([]);
 });
 
 test('mail from the functions arrives in the inbox', async () => {

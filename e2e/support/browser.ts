@@ -113,6 +113,7 @@ async function readPageErrors(page: Page): Promise<string[]> {
 async function closePage(page: Page): Promise<void> {
   errorSourcesByOpenPage.delete(page);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.context().setOffline(false);
   await Promise.allSettled(
     page.frames().map(frame => frame.evaluate(() => window.closeListeners())),
   );

@@ -3,6 +3,7 @@ import {
   createAppRuntime,
   type AppRuntime,
 } from '../../../src/runtime/app-runtime';
+import type { CrashReporter } from '../../../src/services/device/device';
 import type { PermissionReport } from '../../../src/services/device/permission-gateway';
 import { createObservable } from '../../../src/services/observable';
 import type { SiteName } from '../../demo/town';
@@ -29,10 +30,26 @@ export function createPreviewPhone(options: PhoneOptions) {
   const { device, controls } = createDevice(options);
   const firebaseConfig = getEmulatorConfig(browserSessionPersistence);
   const runtime = createObservable<AppRuntime | null>(null);
+  let currentProcess = new AbortController();
+
+  /** The promises of a killed app go on in the page, but a dead process reports no error. */
+  function createRuntime(): AppRuntime {
+    const { signal } = currentProcess;
+    const crashReporter: CrashReporter = {
+      recordError(error, context) {
+        if (!signal.aborted) {
+          device.crashReporter.recordError(error, context);
+        }
+      },
+    };
+    return createAppRuntime({
+      device: { ...device, crashReporter },
+      firebaseConfig,
+    });
+  }
 
   function startApp(): AppRuntime {
-    const running =
-      runtime.getValue() ?? createAppRuntime({ device, firebaseConfig });
+    const running = runtime.getValue() ?? createRuntime();
     runtime.setValue(running);
     return running;
   }
@@ -40,6 +57,8 @@ export function createPreviewPhone(options: PhoneOptions) {
   async function killApp(): Promise<void> {
     const running = runtime.getValue();
     runtime.setValue(null);
+    currentProcess.abort();
+    currentProcess = new AbortController();
     await running?.dispose();
     controls.killProcess();
   }
