@@ -6,7 +6,7 @@ import { useTheme } from '../../themes/use-theme';
 import { useBottomInset } from '../layout/use-bottom-inset';
 import { Divider } from './Divider';
 
-export interface ListSection<Item> {
+interface ListSection<Item> {
   key: string;
   header?: ReactElement;
   items: readonly Item[];

@@ -14,7 +14,7 @@ import { ModalSheet } from './ModalSheet';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
-export interface PickerOption<Value> {
+interface PickerOption<Value> {
   value: Value;
   label: string;
   description?: string;
