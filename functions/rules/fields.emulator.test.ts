@@ -33,7 +33,7 @@ interface ClientDocument {
   fields: string[];
   build: (author: Author) => DocumentData;
   getPath: (validData: DocumentData) => string;
-  outOfRangeValues: DocumentData[];
+  invalidValues: DocumentData[];
 }
 
 const OVERSIZED_TEXT = 'a'.repeat(10_000);
@@ -50,7 +50,7 @@ const CLIENT_DOCUMENTS: ClientDocument[] = [
     fields: Object.keys(locationPointSchema.shape),
     build: ({ consent }) => buildPointData(consent),
     getPath: ({ userId, id }) => `User/${userId}/LocationPoint/${id}`,
-    outOfRangeValues: [
+    invalidValues: [
       { lat: 90.1 },
       { lat: NaN },
       { lat: null },
@@ -74,7 +74,7 @@ const CLIENT_DOCUMENTS: ClientDocument[] = [
     fields: Object.keys(deviceStatusSchema.shape),
     build: ({ consent }) => buildStatusData(consent),
     getPath: ({ userId }) => `DeviceStatus/${userId}`,
-    outOfRangeValues: [
+    invalidValues: [
       { battery: -1 },
       { consentId: null },
       { workDate: '2021-02-30' },
@@ -88,7 +88,7 @@ const CLIENT_DOCUMENTS: ClientDocument[] = [
     fields: Object.keys(consentSchema.shape),
     build: ({ member }) => buildConsentData(member, fixture.settings),
     getPath: ({ id }) => `Consent/${id}`,
-    outOfRangeValues: [
+    invalidValues: [
       { version: 0 },
       { version: 2 },
       { hoursVersion: 1 },
@@ -101,7 +101,7 @@ const CLIENT_DOCUMENTS: ClientDocument[] = [
     fields: Object.keys(trackingSessionSchema.shape),
     build: ({ consent }) => buildSessionData(consent),
     getPath: ({ id }) => `TrackingSession/${id}`,
-    outOfRangeValues: [
+    invalidValues: [
       { workDate: '2020-01-01' },
       { endReason: 'user' },
       { endedAt: new Date(0), endReason: 'user' },
@@ -113,7 +113,7 @@ const CLIENT_DOCUMENTS: ClientDocument[] = [
     fields: Object.keys(timeEntrySchema.shape),
     build: ({ member }) => buildTimeEntryData(member),
     getPath: ({ id }) => `TimeEntry/${id}`,
-    outOfRangeValues: [
+    invalidValues: [
       { workDate: '2020-01-01' },
       { endedAt: new Date(0) },
       { kind: 'break', endedAt: null },
@@ -147,7 +147,7 @@ beforeAll(async () => {
 afterAll(() => fixture.dispose());
 
 describe.each(CLIENT_DOCUMENTS)('$name', clientDocument => {
-  const { fields, build, getPath, outOfRangeValues } = clientDocument;
+  const { fields, build, getPath, invalidValues } = clientDocument;
 
   function writeChanged(change: (data: DocumentData) => DocumentData) {
     const data = build(owner);
@@ -200,7 +200,7 @@ describe.each(CLIENT_DOCUMENTS)('$name', clientDocument => {
     );
   });
 
-  test.each(outOfRangeValues)('%p is refused', async values => {
+  test.each(invalidValues)('%p is refused', async values => {
     await assertFails(writeChanged(data => ({ ...data, ...values })));
   });
 });
